@@ -1,0 +1,81 @@
+import { parseArgs } from 'node:util';
+import { isLowConfidence } from '@mizalla/rules/document-fields';
+import { partition } from 'es-toolkit';
+import { recognizeLine } from '../../src/adapters/document-reader/arabic-digits/recognize-line.js';
+import {
+  readParameters,
+  WEIGHTS_URL,
+} from '../../src/adapters/document-reader/arabic-digits/weights-file.js';
+import { HELD_OUT_FAMILIES } from '../synthetic-data/font-families.js';
+import { createRandom } from '../synthetic-data/random.js';
+import { registerFamily } from './canvas-fonts.js';
+import { generateLineSample } from './line-sample.js';
+
+function formatShare(items, predicate) {
+  return `${((100 * items.filter(predicate).length) / items.length).toFixed(1)}% of ${items.length}`;
+}
+
+/** Marks each run whose exact text is among `otherRuns`. */
+function matchRuns(runs, otherRuns) {
+  return runs.map((run) => ({
+    ...run,
+    isMatched: otherRuns.some(({ text }) => text === run.text),
+  }));
+}
+
+function summarizeResults(results) {
+  const expectedRuns = results.flatMap(({ expected, actual }) => matchRuns(expected, actual));
+  const actualRuns = results.flatMap(({ expected, actual }) => matchRuns(actual, expected));
+  const isConfident = (run) => !isLowConfidence(run);
+  return {
+    exact: formatShare(expectedRuns, (run) => run.isMatched),
+    'wrong among confident': formatShare(actualRuns.filter(isConfident), (run) => !run.isMatched),
+    'confident among right': formatShare(
+      actualRuns.filter((run) => run.isMatched),
+      isConfident,
+    ),
+    'false positive lines': formatShare(
+      results.filter(({ expected }) => expected.length === 0),
+      ({ actual }) => actual.length > 0,
+    ),
+  };
+}
+
+function printTable(title, results) {
+  const familyRows = HELD_OUT_FAMILIES.map((family) => [
+    family,
+    summarizeResults(results.filter((result) => result.family === family)),
+  ]);
+  console.log(title);
+  console.table({ ...Object.fromEntries(familyRows), all: summarizeResults(results) });
+}
+
+const { values: options } = parseArgs({
+  options: {
+    seed: { type: 'string', default: '1' },
+    'lines-per-family': { type: 'string', default: '1000' },
+    'weights-file': { type: 'string' },
+  },
+});
+const parameters = readParameters(options['weights-file'] ?? WEIGHTS_URL);
+const random = createRandom(Number(options.seed));
+
+const digitResults = [];
+const letterResults = [];
+let totalDurationMs = 0;
+for (const family of HELD_OUT_FAMILIES) {
+  const faces = registerFamily(family);
+  for (let index = 0; index < Number(options['lines-per-family']); index++) {
+    const { line, runs } = await generateLineSample(random, [faces]);
+    const startTime = performance.now();
+    const { digitRuns, letterRuns } = recognizeLine(line, parameters);
+    totalDurationMs += performance.now() - startTime;
+
+    const [expectedDigitRuns, expectedLetterRuns] = partition(runs, ({ text }) => /\d/.test(text));
+    digitResults.push({ family, expected: expectedDigitRuns, actual: digitRuns });
+    letterResults.push({ family, expected: expectedLetterRuns, actual: letterRuns });
+  }
+}
+printTable('Numbers', digitResults);
+printTable('Plate letters', letterResults);
+console.log(`${(totalDurationMs / digitResults.length).toFixed(1)} ms per line`);
