@@ -58,6 +58,7 @@ const FIELD_ERROR_MESSAGES = {
 
   sharing_consent_required: 'وافق على مشاركة بياناتك مع شركة التأمين لإرسال الطلب.',
   document_kind_mismatch: 'الملف المرفق ليس من النوع المطلوب هنا.',
+  registration_in_use: 'هذه الاستمارة مرفقة بمركبة أخرى من مركباتك.',
   coverage_required: 'أضف تغطية واحدة على الأقل.',
   coverage_too_many: 'الحد الأقصى ٥٠ تغطية في الوثيقة.',
   insurer_unknown: 'شركة التأمين هذه غير موجودة. اختر شركة من القائمة.',

@@ -1,0 +1,37 @@
+import { idSchema } from '@mizalla/rules/schemas';
+import { z } from 'zod';
+import { parseInput } from '../http/parse-input.js';
+
+const cursorSchema = z.object({
+  cursor: z
+    .string()
+    .transform((cursor) => cursor.split('_'))
+    .refine(([epochMs, id]) => /^\d{1,14}$/.test(epochMs) && idSchema.safeParse(id).success),
+});
+
+/** Returns the `[time, id]` of the last row of the previous page. */
+export function decodeCursor(cursor) {
+  const [epochMs, id] = parseInput(cursorSchema, { cursor }).cursor;
+  return [new Date(Number(epochMs)), id];
+}
+
+/** `rows` holds up to `limit + 1` rows; the extra one shows that another page exists. */
+export function buildPage(rows, { limit, timeColumn }) {
+  if (rows.length <= limit) return { items: rows, nextCursor: null };
+  const lastRow = rows[limit - 1];
+  const nextCursor = `${new Date(lastRow[timeColumn]).getTime()}_${lastRow.id}`;
+  return { items: rows.slice(0, limit), nextCursor };
+}
+
+/** Keyset pagination on `(timeColumn, id)`, whose cost does not grow with the page number. */
+export async function fetchPage(query, { limit, cursor, timeColumn, direction = 'desc' }) {
+  if (cursor) {
+    const operator = direction === 'desc' ? '<' : '>';
+    query.whereRaw(`(??, id) ${operator} (?, ?)`, [timeColumn, ...decodeCursor(cursor)]);
+  }
+  const rows = await query
+    .orderBy(timeColumn, direction)
+    .orderBy('id', direction)
+    .limit(limit + 1);
+  return buildPage(rows, { limit, timeColumn });
+}

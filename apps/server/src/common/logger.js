@@ -1,0 +1,23 @@
+import pino from 'pino';
+
+/** Omits `message` and `detail`: PostgreSQL, JSON and SMTP errors quote user data there. */
+export function describeError(error) {
+  const stackLines = String(error?.stack).split('\n');
+  return {
+    name: error?.name,
+    code: error?.code,
+    constraint: error?.constraint,
+    responseCode: error?.responseCode,
+    frames: stackLines.filter((line) => /^ {4}at .*:\d+\)?$/.test(line)).map((line) => line.trim()),
+    cause: error?.cause && describeError(error.cause),
+  };
+}
+
+export function createLogger({ level, destination }) {
+  const serializers = {
+    err: describeError,
+    // The route pattern, because a URL can hold a search term or a link signature.
+    req: (request) => ({ method: request.method, route: request.routeOptions?.url }),
+  };
+  return pino({ level, serializers }, destination);
+}

@@ -1,0 +1,3 @@
+export function hasLoopbackHost(url) {
+  return /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
+}

@@ -1,0 +1,3 @@
+export function pickFields(source, fieldNames) {
+  return Object.fromEntries(fieldNames.map((name) => [name, source[name]]));
+}

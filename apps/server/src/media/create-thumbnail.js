@@ -1,0 +1,31 @@
+import sharp from 'sharp';
+
+const MAX_THUMBNAIL_BYTES = 39_000;
+
+// Tried in order until one fits. The last one fits even if every pixel is noise.
+const ENCODINGS = [
+  { sidePixels: 960, quality: 62 },
+  { sidePixels: 800, quality: 52 },
+  { sidePixels: 640, quality: 48 },
+  { sidePixels: 480, quality: 45 },
+  { sidePixels: 240, quality: 40 },
+];
+
+export function fitWithin(image, sidePixels) {
+  return image.resize(sidePixels, sidePixels, { fit: 'inside', withoutEnlargement: true });
+}
+
+/** Returns the largest JPEG of the sharp pipeline `image` that is within MAX_THUMBNAIL_BYTES. */
+export async function createThumbnail(image) {
+  const { data, info } = await fitWithin(image, ENCODINGS[0].sidePixels)
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  let thumbnail;
+  for (const { sidePixels, quality } of ENCODINGS) {
+    thumbnail = await fitWithin(sharp(data, { raw: info }), sidePixels)
+      .jpeg({ quality, mozjpeg: true })
+      .toBuffer();
+    if (thumbnail.length <= MAX_THUMBNAIL_BYTES) break;
+  }
+  return thumbnail;
+}

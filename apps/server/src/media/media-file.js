@@ -1,0 +1,38 @@
+import { createFieldError } from '../common/http/api-error.js';
+import { pickFields } from '../common/pick-fields.js';
+
+export const PDF_MIME_TYPE = 'application/pdf';
+export const JPEG_MIME_TYPE = 'image/jpeg';
+
+export const FILE_TYPES = [
+  { mimeType: JPEG_MIME_TYPE, extension: 'jpg', signature: Buffer.from('ffd8ff', 'hex') },
+  { mimeType: 'image/png', extension: 'png', signature: Buffer.from('89504e470d0a1a0a', 'hex') },
+  { mimeType: PDF_MIME_TYPE, extension: 'pdf', signature: Buffer.from('%PDF-') },
+];
+
+export const MEDIA_FILE_FIELDS = [
+  'id',
+  'ownerId',
+  'vehicleId',
+  'kind',
+  'mimeType',
+  'sizeBytes',
+  'pageCount',
+  'uploadedAt',
+];
+
+export function presentMediaFile(row) {
+  return pickFields(row, MEDIA_FILE_FIELDS);
+}
+
+export function getFileName({ id, kind, mimeType }) {
+  return `${kind}-${id}.${FILE_TYPES.find((type) => type.mimeType === mimeType).extension}`;
+}
+
+/** Returns the file that the request field `path` refers to. Another user's file counts as absent. */
+export async function getReferencedFile(transaction, { path, id, ownerId, kind }) {
+  const file = await transaction('media_files').where({ id, ownerId }).forKeyShare().first();
+  if (!file) throw createFieldError(404, path, 'not_found');
+  if (file.kind !== kind) throw createFieldError(400, path, 'document_kind_mismatch');
+  return file;
+}

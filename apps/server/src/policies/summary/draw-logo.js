@@ -1,0 +1,20 @@
+const VIEW_BOX_SIZE = 96;
+const CANOPY_PATH =
+  'M46 14a2 2 0 0 1 4 0v2.05C66.5 16.7 79.5 27.5 82 43.5c.2 1.3-1 1.8-1.9 1C74.5 39.5 66.5 38.5 60.5 42 53.5 36.5 42.5 36.5 35.5 42 29.5 38.5 21.5 39.5 15.9 44.5c-.9.8-2.1.3-1.9-1C16.5 27.5 29.5 16.7 46 16.05Z';
+const CAR_PATH =
+  'M40 49h16c2.8 0 4.7 1.3 5.7 3.8L64.5 60c2.3 1 3.5 3 3.5 5.5V78a3 3 0 0 1-3 3h-2a3 3 0 0 1-3-3v-1.5H36V78a3 3 0 0 1-3 3h-2a3 3 0 0 1-3-3V65.5c0-2.5 1.2-4.5 3.5-5.5l2.8-7.2C35.3 50.3 37.2 49 40 49Zm0 4c-1 0-1.6.4-2 1.4L36 60h24l-2-5.6c-.4-1-1-1.4-2-1.4ZM36 65a3 3 0 1 0 0 6 3 3 0 0 0 0-6Zm24 0a3 3 0 1 0 0 6 3 3 0 0 0 0-6Z';
+
+export function drawLogo(pdf, { left, top, size }) {
+  pdf
+    .save()
+    .translate(left, top)
+    .scale(size / VIEW_BOX_SIZE);
+  const gradient = pdf
+    .linearGradient(VIEW_BOX_SIZE, 0, 0, VIEW_BOX_SIZE)
+    .stop(0, '#FD2B7B')
+    .stop(1, '#FF7158');
+  pdf.roundedRect(0, 0, VIEW_BOX_SIZE, VIEW_BOX_SIZE, 24).fill(gradient);
+  pdf.path(CANOPY_PATH).fill('white');
+  pdf.path(CAR_PATH).fill('white', 'even-odd');
+  pdf.restore();
+}
