@@ -1,11 +1,12 @@
-import { parseArgs } from 'node:util';
 import { isLowConfidence } from '@mizalla/rules/document-fields';
 import { partition } from 'es-toolkit';
+import { z } from 'zod';
 import { recognizeLine } from '../../src/adapters/document-reader/arabic-digits/recognize-line.js';
 import {
   readParameters,
   WEIGHTS_URL,
 } from '../../src/adapters/document-reader/arabic-digits/weights-file.js';
+import { parseCommandOptions, PATH_OPTION } from '../command-options.js';
 import { HELD_OUT_FAMILIES } from '../synthetic-data/font-families.js';
 import { createRandom } from '../synthetic-data/random.js';
 import { registerFamily } from './canvas-fonts.js';
@@ -50,22 +51,20 @@ function printTable(title, results) {
   console.table({ ...Object.fromEntries(familyRows), all: summarizeResults(results) });
 }
 
-const { values: options } = parseArgs({
-  options: {
-    seed: { type: 'string', default: '1' },
-    'lines-per-family': { type: 'string', default: '1000' },
-    'weights-file': { type: 'string' },
-  },
+const options = parseCommandOptions({
+  seed: z.coerce.number().int().default(1),
+  'lines-per-family': z.coerce.number().int().positive().default(1000),
+  'weights-file': PATH_OPTION.optional(),
 });
 const parameters = readParameters(options['weights-file'] ?? WEIGHTS_URL);
-const random = createRandom(Number(options.seed));
+const random = createRandom(options.seed);
 
 const digitResults = [];
 const letterResults = [];
 let totalDurationMs = 0;
 for (const family of HELD_OUT_FAMILIES) {
   const faces = registerFamily(family);
-  for (let index = 0; index < Number(options['lines-per-family']); index++) {
+  for (let index = 0; index < options['lines-per-family']; index++) {
     const { line, runs } = await generateLineSample(random, [faces]);
     const startTime = performance.now();
     const { digitRuns, letterRuns } = recognizeLine(line, parameters);

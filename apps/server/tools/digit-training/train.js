@@ -1,10 +1,11 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { parseArgs } from 'node:util';
+import { z } from 'zod';
 import {
   WEIGHTS_URL,
   writeParameters,
 } from '../../src/adapters/document-reader/arabic-digits/weights-file.js';
+import { parseCommandOptions, PATH_OPTION } from '../command-options.js';
 import { createRandom } from '../synthetic-data/random.js';
 import { createOptimizer, initializeParameters } from './optimizer.js';
 import { createSimdBackend } from './simd-backend.js';
@@ -51,16 +52,13 @@ async function computeBatchGradients(workers, parameters) {
   return total;
 }
 
-const { values: options } = parseArgs({
-  options: {
-    seed: { type: 'string', default: '1' },
-    'step-count': { type: 'string', default: '11000' },
-    'output-file': { type: 'string' },
-  },
+const options = parseCommandOptions({
+  seed: z.coerce.number().int().default(1),
+  'step-count': z.coerce.number().int().positive().default(11_000),
+  'output-file': PATH_OPTION.optional(),
 });
-const seed = Number(options.seed);
 const outputFile = options['output-file'] ?? WEIGHTS_URL;
-const stepCount = Number(options['step-count']);
+const { seed, 'step-count': stepCount } = options;
 
 const workers = await Promise.all(
   Array.from({ length: WORKER_COUNT }, (_, index) => startWorker(seed, index)),
