@@ -122,6 +122,7 @@ export const WARNING_MESSAGES = {
   registration_vin_mismatch: 'رقم الهيكل في الاستمارة يختلف عن رقم هيكل المركبة.',
   registration_sequence_mismatch: 'الرقم التسلسلي في الاستمارة يختلف عن المسجل للمركبة.',
   registration_expired: 'الاستمارة منتهية، وهذا لا يمنع طلب التأمين.',
+  vin_other_owner: 'رقم الهيكل نفسه مسجل في حساب مستخدم آخر. ربما انتقلت ملكية المركبة.',
   start_date_passed: 'تاريخ البدء المطلوب مضى، وستبدأ الوثيقة بأثر رجعي.',
   dates_already_covered: 'للمركبة وثيقة أخرى تغطي جزءًا من هذه المدة.',
 };

@@ -27,7 +27,7 @@ export function createOptionalFieldSchema(parseInput, parserOptions) {
     .optional();
 }
 
-function getDefaultErrorCode({ input }) {
+export function getDefaultErrorCode({ input }) {
   return input === undefined || input === null || input === '' ? 'required' : 'invalid_value';
 }
 

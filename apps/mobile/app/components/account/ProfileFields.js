@@ -1,0 +1,28 @@
+import { getText } from '../../content';
+import { SAUDI_CITIES } from '../../content/cities';
+import FormField from '../forms/FormField';
+import SelectField from '../forms/SelectField';
+
+const CITY_OPTIONS = Object.entries(SAUDI_CITIES).map(([englishName, name]) => ({
+  value: name,
+  label: name,
+  caption: englishName,
+}));
+
+const ProfileFields = ({ control }) => (
+  <>
+    <FormField control={control} name="fullName" hint={getText('fields.fullNameHint')} />
+    <FormField control={control} name="nationalId" />
+    <FormField control={control} name="mobile" />
+    <FormField control={control} name="birthDate" />
+    <FormField
+      control={control}
+      name="city"
+      component={SelectField}
+      options={CITY_OPTIONS}
+      allowsFreeText
+    />
+  </>
+);
+
+export default ProfileFields;

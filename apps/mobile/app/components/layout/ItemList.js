@@ -1,0 +1,55 @@
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLORS, SPACING } from '../../design-system/tokens';
+import Column from '../base/Column/Column';
+import Spinner from '../base/Spinner/Spinner';
+import LoadState from '../feedback/LoadState';
+
+/** Renders a `useListState` result, with its loading, error and empty states. */
+const ItemList = ({ list, renderItem, header, emptyState, skeleton, gap = 'sm' }) => {
+  const insets = useSafeAreaInsets();
+  return (
+    <FlatList
+      data={list.items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => (
+        <View style={{ paddingBottom: SPACING[gap] }}>{renderItem(item, index)}</View>
+      )}
+      ListHeaderComponent={
+        header ? (
+          <Column gap="sm" style={styles.header}>
+            {header}
+          </Column>
+        ) : null
+      }
+      ListEmptyComponent={
+        list.items ? (
+          emptyState
+        ) : (
+          <LoadState error={list.error} onRetry={list.refreshItems} skeleton={skeleton} />
+        )
+      }
+      ListFooterComponent={list.isLoadingMore ? <Spinner /> : null}
+      refreshControl={
+        <RefreshControl
+          refreshing={list.isRefreshing}
+          onRefresh={list.refreshItems}
+          colors={[COLORS.brand]}
+          tintColor={COLORS.brand}
+        />
+      }
+      onEndReached={list.loadMoreItems}
+      initialNumToRender={6}
+      windowSize={9}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SPACING.md, paddingTop: SPACING.xxs },
+  header: { paddingBottom: SPACING.sm },
+});
+
+export default ItemList;

@@ -1,0 +1,1 @@
+export const MOTION = { pressedOpacity: 0.85, transitionMs: 300 };

@@ -1,0 +1,31 @@
+export const ROUTES = {
+  welcome: 'Welcome',
+  signIn: 'SignIn',
+  privacyNotice: 'PrivacyNotice',
+  profileSetup: 'ProfileSetup',
+  home: 'Home',
+  vehicles: 'Vehicles',
+  vehicleDetail: 'VehicleDetail',
+  vehicleForm: 'VehicleForm',
+  photoViewer: 'PhotoViewer',
+  applications: 'Applications',
+  applicationDetail: 'ApplicationDetail',
+  applicationSent: 'ApplicationSent',
+  wizard: 'Wizard',
+  documentViewer: 'DocumentViewer',
+  notifications: 'Notifications',
+  policies: 'Policies',
+  policyDetail: 'PolicyDetail',
+  insuranceCard: 'InsuranceCard',
+  accidentSteps: 'AccidentSteps',
+  account: 'Account',
+  profileDetails: 'ProfileDetails',
+  privacy: 'Privacy',
+  accountDeletion: 'AccountDeletion',
+  contactSupport: 'ContactSupport',
+  reviewDesk: 'ReviewDesk',
+  reviewCase: 'ReviewCase',
+};
+
+/** The wizard's route names, in order. The draft stores the current one. */
+export const WIZARD_STEPS = ['vehicle', 'type', 'documents', 'review', 'send'];

@@ -1,0 +1,31 @@
+import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
+import { deleteSecret, readSecret, writeSecret } from './secretStore';
+
+const KEY_SECRET_NAME = 'mizalla.storageKey';
+
+async function loadOrCreateKey() {
+  const encodedKey = await readSecret(KEY_SECRET_NAME);
+  if (/^[0-9a-f]{64}$/i.test(encodedKey)) return AESEncryptionKey.import(encodedKey, 'hex');
+  const key = await AESEncryptionKey.generate();
+  await writeSecret(KEY_SECRET_NAME, await key.encoded('hex'));
+  return key;
+}
+
+/** AES-256-GCM under a key held in the secure store. Callers must not overlap calls. */
+export function createStorageCipher() {
+  let key = null;
+  return {
+    async encryptBytes(bytes) {
+      key ??= await loadOrCreateKey();
+      return (await aesEncryptAsync(bytes, key)).combined();
+    },
+    async decryptBytes(bytes) {
+      key ??= await loadOrCreateKey();
+      return aesDecryptAsync(AESSealedData.fromCombined(bytes), key);
+    },
+    async deleteKey() {
+      key = null;
+      await deleteSecret(KEY_SECRET_NAME);
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import { parseRequestedStart } from '@mizalla/rules/date-fields';
+import { parseVehicleValue } from '@mizalla/rules/money-fields';
+import { getErrorText, getText } from '../content';
+import { formatDocumentNames } from './labels';
+
+// A blocker is `{text, step}`: why the draft cannot be sent, and the wizard step that fixes it.
+
+export const needsVehicleValue = ({ draft, vehicle }) =>
+  draft.type === 'comprehensive' && !vehicle.valueSar;
+
+export const countPendingFields = (documents) =>
+  documents.reduce((count, document) => count + document.pendingFieldCount, 0);
+
+function findTermsErrorCode({ draft, vehicle, requestedStart, today }) {
+  if (!draft.type) return 'insurance_type_required';
+  if (vehicle.openApplications.some(({ type }) => type === draft.type))
+    return 'application_already_open';
+  if (needsVehicleValue({ draft, vehicle }) && parseVehicleValue(draft.valueSar).error)
+    return 'vehicle_value_required';
+  return parseRequestedStart(requestedStart, { today }).error;
+}
+
+export function findTermsBlocker(wizard) {
+  const code = findTermsErrorCode(wizard);
+  return code ? { step: 'type', text: getErrorText({ code }) } : null;
+}
+
+export function findDocumentsBlocker({ documents, missingKinds }) {
+  if (missingKinds.length > 0) {
+    return {
+      step: 'documents',
+      text: getText('wizard.missingDocuments', { names: formatDocumentNames(missingKinds) }),
+    };
+  }
+  if (documents.some(({ extraction }) => extraction.status === 'pending')) {
+    return { step: 'documents', text: getText('wizard.waitForReading') };
+  }
+  const count = countPendingFields(documents);
+  return count > 0 ? { step: 'review', text: getText('wizard.fieldsToCheck', { count }) } : null;
+}

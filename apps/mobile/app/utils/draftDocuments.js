@@ -1,0 +1,69 @@
+import { findApplicationWarnings } from '@mizalla/rules/application-warnings';
+import {
+  DOCUMENT_FIELDS,
+  getDefaultDocumentFields,
+  isLowConfidence,
+} from '@mizalla/rules/document-fields';
+import { formatFieldValue } from './fieldValues';
+
+/** Resolves each field of a draft document: typed text, else the extraction, else known facts. */
+export function describeDraftDocument(
+  kind,
+  { media, extraction, typedFields },
+  { profile, vehicle, today },
+) {
+  const defaultValues = getDefaultDocumentFields(kind, { profile, vehicle });
+
+  const fields = Object.entries(DOCUMENT_FIELDS[kind]).map(
+    ([key, { parseInput, isRequired = false }]) => {
+      const extractedField = extraction.fields[key];
+      const initialText = formatFieldValue(key, extractedField?.value ?? defaultValues[key]);
+      const hasLowConfidence = Boolean(extractedField) && isLowConfidence(extractedField);
+      const text = typedFields[key] ?? initialText;
+      const { value, error } = parseInput(text, { today });
+      return {
+        key,
+        text,
+        value,
+        isRequired,
+        errorCode: error === 'required' && !isRequired ? undefined : error,
+        needsCheck: hasLowConfidence && !(key in typedFields),
+        // Independent of typing, so that cards do not move or close while the user edits them.
+        wasDoubtful: hasLowConfidence || (isRequired && initialText === ''),
+      };
+    },
+  );
+
+  return {
+    kind,
+    media,
+    extraction,
+    fields,
+    isTypedByHand: extraction.status === 'unread' || extraction.status === 'failed',
+    wasDoubtful: fields.some((field) => field.wasDoubtful),
+    pendingFieldCount: fields.filter((field) => field.errorCode || field.needsCheck).length,
+  };
+}
+
+/** Returns the valid, normalised fields of each document as strings. */
+export function collectApplicantData(documents) {
+  const collectValues = (fields) =>
+    Object.fromEntries(
+      fields.filter(({ value }) => value).map(({ key, value }) => [key, String(value)]),
+    );
+  return Object.fromEntries(documents.map(({ kind, fields }) => [kind, collectValues(fields)]));
+}
+
+export function findDraftWarnings({ documents, profile, vehicle, requestedStart, today }) {
+  return findApplicationWarnings({
+    applicantData: collectApplicantData(documents),
+    applicant: profile,
+    vehicle,
+    requestedStart,
+    existingPolicies: vehicle.policies,
+    today,
+  });
+}
+
+export const sortDoubtfulFirst = (items) =>
+  [...items].sort((first, second) => Number(second.wasDoubtful) - Number(first.wasDoubtful));
