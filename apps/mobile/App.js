@@ -22,7 +22,11 @@ function forceRightToLeft() {
 }
 
 /**
- * @param {{apiUrl: string, pushService: object, clock: {now: () => number}}} adapters
+ * @param {object} adapters
+ * @param {string} adapters.apiUrl
+ * @param {object} adapters.pushService See PushService in app/services/pushService.js.
+ * @param {{now: () => number}} adapters.clock
+ * @param {() => void} [adapters.cacheAppShell] Called once a user is signed in.
  * @returns The root component.
  */
 export function createApp(adapters) {

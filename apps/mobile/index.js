@@ -6,4 +6,7 @@ import { createPushService } from './app/services/pushService';
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? globalThis.location?.origin;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when building for iOS or Android.');
 
-registerRootComponent(createApp({ apiUrl, pushService: createPushService(), clock: Date }));
+// Only a browser has to store the app's own files in order to start offline.
+const cacheAppShell = () => navigator.serviceWorker?.register('/app/service-worker.js').catch(() => {});
+
+registerRootComponent(createApp({ apiUrl, pushService: createPushService(), clock: Date, cacheAppShell }));

@@ -16,7 +16,7 @@ import { getText } from '../content';
  * @property {() => Promise<void>} unregister Removes shown notifications and stops remote ones.
  */
 
-const ANDROID_CHANNEL_ID = 'applications';
+const ANDROID_CHANNEL_ID = 'status';
 
 // Android 13 shows no permission prompt until a channel exists.
 async function createAndroidChannel() {

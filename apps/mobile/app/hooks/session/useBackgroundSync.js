@@ -21,7 +21,7 @@ const PREFETCHED_ENDPOINT_NAMES = [
 /** Keeps the cached lists and the store's clock current while a user is signed in. */
 export function useBackgroundSync() {
   const dispatch = useDispatch();
-  const { clock } = useServices();
+  const { clock, cacheAppShell } = useServices();
   const updateClock = useCallback(() => dispatch(setCurrentTime(clock.now())), [dispatch, clock]);
 
   useEffect(() => {
@@ -38,6 +38,10 @@ export function useBackgroundSync() {
     return () => clearInterval(timer);
   }, [updateClock]);
 
-  useForegroundEffect(updateClock);
+  useEffect(() => {
+cacheAppShell?.();
+}, [cacheAppShell]);
+
+useForegroundEffect(updateClock);
   useForegroundEffect(useCallback(() => dispatch(api.util.invalidateTags(ALL_TAGS)), [dispatch]));
 }
