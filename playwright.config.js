@@ -8,7 +8,12 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  use: { ...PHONE_CONTEXT_OPTIONS, launchOptions: CHROMIUM_LAUNCH_OPTIONS, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: {
+    ...PHONE_CONTEXT_OPTIONS,
+    launchOptions: CHROMIUM_LAUNCH_OPTIONS,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
   projects: [
     { name: 'acceptance', testDir: 'test/acceptance' },
     { name: 'release', testDir: 'test/release', timeout: 300_000 },

@@ -12,7 +12,11 @@ const MOBILE_DIRECTORY = new URL('../apps/mobile/', import.meta.url);
 const POLL_INTERVAL_MS = 300;
 
 const { values: options } = parseArgs({
-  options: { lan: { type: 'boolean' }, reader: { type: 'string', default: 'built-in' }, 'no-open': { type: 'boolean' } },
+  options: {
+    lan: { type: 'boolean' },
+    reader: { type: 'string', default: 'built-in' },
+    'no-open': { type: 'boolean' },
+  },
 });
 
 const children = [];
@@ -26,20 +30,26 @@ function superviseChild(child) {
   child.on('exit', (exitCode) => {
     process.exitCode ||= exitCode ?? 0;
     stopChildren();
-    if (children.every((other) => other.exitCode !== null || other.signalCode !== null)) process.exit();
+    if (children.every((other) => other.exitCode !== null || other.signalCode !== null))
+      process.exit();
   });
   return child;
 }
 
 function findLanAddress() {
-  const network = Object.values(networkInterfaces()).flat().find(({ family, internal }) => family === 'IPv4' && !internal);
+  const network = Object.values(networkInterfaces())
+    .flat()
+    .find(({ family, internal }) => family === 'IPv4' && !internal);
   if (!network) throw new Error('--lan needs a network interface with an external IPv4 address.');
   return network.address;
 }
 
 async function startServer(host) {
   const serverArguments = ['--reader', options.reader, ...(options.lan ? ['--lan', host] : [])];
-  const server = fork('dev/main.js', serverArguments, { cwd: SERVER_DIRECTORY, execArgv: ['--enable-source-maps', '--import', './tools/register.js'] });
+  const server = fork('dev/main.js', serverArguments, {
+    cwd: SERVER_DIRECTORY,
+    execArgv: ['--enable-source-maps', '--import', './tools/register.js'],
+  });
   await once(superviseChild(server), 'message');
 }
 
@@ -53,10 +63,27 @@ async function startApp(host) {
     EXPO_PUBLIC_API_URL: `http://${host}:${process.env.PORT ?? 3000}`,
     REACT_NATIVE_PACKAGER_HOSTNAME: host,
   };
-  const expoArguments = [expoCli, 'start', 'dev', '--port', port, options.lan ? '--lan' : '--localhost'];
-  superviseChild(spawn(process.execPath, expoArguments, { cwd: MOBILE_DIRECTORY, env, stdio: ['ignore', 'inherit', 'inherit'] }));
+  const expoArguments = [
+    expoCli,
+    'start',
+    'dev',
+    '--port',
+    port,
+    options.lan ? '--lan' : '--localhost',
+  ];
+  superviseChild(
+    spawn(process.execPath, expoArguments, {
+      cwd: MOBILE_DIRECTORY,
+      env,
+      stdio: ['ignore', 'inherit', 'inherit'],
+    }),
+  );
 
-  const isListening = () => fetch(`http://127.0.0.1:${port}/status`).then(({ ok }) => ok, () => false);
+  const isListening = () =>
+    fetch(`http://127.0.0.1:${port}/status`).then(
+      ({ ok }) => ok,
+      () => false,
+    );
   while (!(await isListening())) await waitFor(POLL_INTERVAL_MS);
   return `${host}:${port}`;
 }

@@ -12,7 +12,9 @@ const PHONE_VARIANTS = {
 /** Imitates a phone's font scale, which the browser lacks. Text inside drawings keeps its size. */
 function scaleText(factor) {
   const elements = [...document.querySelectorAll('div[dir="auto"], h1, h2, input, textarea')];
-  for (const element of elements.filter((candidate) => !candidate.closest('[role="img"], [role="tablist"]'))) {
+  for (const element of elements.filter(
+    (candidate) => !candidate.closest('[role="img"], [role="tablist"]'),
+  )) {
     const { fontSize, lineHeight } = getComputedStyle(element);
     element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
     element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
@@ -20,7 +22,8 @@ function scaleText(factor) {
 }
 
 async function writeScreenshots(page, stateName) {
-  const writeVariant = (variant) => page.screenshot({ path: `screenshots/${variant}/${stateName}.png` });
+  const writeVariant = (variant) =>
+    page.screenshot({ path: `screenshots/${variant}/${stateName}.png` });
   if (page.viewportSize().width === DESKTOP_VIEWPORT.width) {
     await waitUntilSettled(page, stateName);
     await writeVariant(DESKTOP_VIEWPORT.width);
@@ -40,6 +43,8 @@ async function writeScreenshots(page, stateName) {
 for (const runTour of SCREEN_TOURS) {
   test(runTour.name, async ({ app, page, server, applicant, reviewer, consoleErrors }) => {
     consoleErrors.allowPattern(FAILED_REQUEST_LOG);
-    await runTour({ app, page, server, applicant, reviewer }, (stateName) => writeScreenshots(page, stateName));
+    await runTour({ app, page, server, applicant, reviewer }, (stateName) =>
+      writeScreenshots(page, stateName),
+    );
   });
 }

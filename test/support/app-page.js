@@ -2,7 +2,11 @@ import { expect } from '@playwright/test';
 import { createPolicyNumber, readSignInCode } from './api-user.js';
 import { getSpecimen } from './specimens.js';
 
-export const DOCUMENT_NAMES = { license: 'رخصة القيادة', registration: 'استمارة المركبة', identity: 'الهوية أو الإقامة' };
+export const DOCUMENT_NAMES = {
+  license: 'رخصة القيادة',
+  registration: 'استمارة المركبة',
+  identity: 'الهوية أو الإقامة',
+};
 
 /** Drives the app as a user does: by the roles and Arabic names of what is on screen. */
 export class AppPage {
@@ -59,7 +63,10 @@ export class AppPage {
   }
 
   async chooseFiles(buttonName, files) {
-    const [fileChooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.pressButton(buttonName)]);
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.pressButton(buttonName),
+    ]);
     await fileChooser.setFiles(files);
   }
 
@@ -110,10 +117,16 @@ export class AppPage {
 
   uploadDocument(kind, specimenName = `${kind}-01`) {
     const { path } = getSpecimen(specimenName);
-    return this.chooseFiles(`${path.endsWith('.pdf') ? 'ملف' : 'الصور'}، ${DOCUMENT_NAMES[kind]}`, path);
+    return this.chooseFiles(
+      `${path.endsWith('.pdf') ? 'ملف' : 'الصور'}، ${DOCUMENT_NAMES[kind]}`,
+      path,
+    );
   }
 
-  async uploadAndReadDocuments({ specimenNumber = '01', kinds = Object.keys(DOCUMENT_NAMES) } = {}) {
+  async uploadAndReadDocuments({
+    specimenNumber = '01',
+    kinds = Object.keys(DOCUMENT_NAMES),
+  } = {}) {
     await this.grantReadingConsent();
     for (const kind of kinds) await this.uploadDocument(kind, `${kind}-${specimenNumber}`);
     await expect(this.page.getByText('تمت القراءة')).toHaveCount(kinds.length, { timeout: 45_000 });
@@ -153,7 +166,12 @@ export class AppPage {
 
   async fillAcceptance(overrides) {
     await this.pickFromSheet('شركة التأمين', 'للتأمين');
-    await this.fillFields({ 'رقم الوثيقة': createPolicyNumber(), 'قسط التأمين': '٢٬٤٥٠', 'مبلغ التحمل': '1,500', ...overrides });
+    await this.fillFields({
+      'رقم الوثيقة': createPolicyNumber(),
+      'قسط التأمين': '٢٬٤٥٠',
+      'مبلغ التحمل': '1,500',
+      ...overrides,
+    });
   }
 
   async confirmAcceptance() {

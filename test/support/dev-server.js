@@ -4,7 +4,8 @@ import path from 'node:path';
 import { createSandbox, REPOSITORY_DIRECTORY, stopProcess } from './processes.js';
 
 export function createInboxReader(inboxUrl) {
-  return async (email) => (await fetch(`${inboxUrl}/messages?to=${encodeURIComponent(email)}`)).json();
+  return async (email) =>
+    (await fetch(`${inboxUrl}/messages?to=${encodeURIComponent(email)}`)).json();
 }
 
 /** Starts the server's dev entry with demo data on its own database. It serves the built web app. */
@@ -24,7 +25,11 @@ export async function startDevServer() {
   }
 
   async function setControl(name, body) {
-    const response = await fetch(`${inboxUrl}/${name}`, { method: 'PUT', headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) });
+    const response = await fetch(`${inboxUrl}/${name}`, {
+      method: 'PUT',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify(body),
+    });
     if (!response.ok) throw new Error(`PUT /${name} answered status=${response.status}`);
   }
 

@@ -36,11 +36,14 @@ export const test = baseTest.extend({
       watchPage(page) {
         page.on('pageerror', (error) => messages.push(error.stack));
         page.on('console', (message) => {
-          if (message.type() === 'error') messages.push(`${message.text()} ${message.location().url}`);
+          if (message.type() === 'error')
+            messages.push(`${message.text()} ${message.location().url}`);
         });
       },
     });
-    expect(messages.filter((text) => !allowedPatterns.some((pattern) => pattern.test(text)))).toEqual([]);
+    expect(
+      messages.filter((text) => !allowedPatterns.some((pattern) => pattern.test(text))),
+    ).toEqual([]);
   },
 
   async app({ page, server, consoleErrors }, provideFixture) {
@@ -59,5 +62,6 @@ export const test = baseTest.extend({
   },
 
   applicant: async ({ server }, provideFixture) => provideFixture(await ApiUser.register(server)),
-  reviewer: async ({ server }, provideFixture) => provideFixture(await ApiUser.signIn(server, REVIEWER_EMAIL)),
+  reviewer: async ({ server }, provideFixture) =>
+    provideFixture(await ApiUser.signIn(server, REVIEWER_EMAIL)),
 });

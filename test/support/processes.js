@@ -5,7 +5,12 @@ import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import { createDatabaseIfMissing, DEFAULT_DATABASE_URL, dropDatabase, replaceDatabaseName } from '../../apps/server/dev/local-database.js';
+import {
+  createDatabaseIfMissing,
+  DEFAULT_DATABASE_URL,
+  dropDatabase,
+  replaceDatabaseName,
+} from '../../apps/server/dev/local-database.js';
 
 export const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../../', import.meta.url));
 
@@ -26,7 +31,10 @@ export async function stopProcess(child, signal = 'SIGTERM') {
 /** Creates an empty database and storage directory, and the settings that point a server at them. */
 export async function createSandbox() {
   const databaseName = `mizalla_browser_${randomUUID().slice(0, 8)}`;
-  const databaseUrl = replaceDatabaseName(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL, databaseName);
+  const databaseUrl = replaceDatabaseName(
+    process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL,
+    databaseName,
+  );
   await createDatabaseIfMissing(databaseUrl);
   const storageDirectory = await mkdtemp(path.join(tmpdir(), 'mizalla-'));
   const env = {

@@ -1,6 +1,12 @@
 // Tours that reach every screen in every state. Each calls `visitState(name)` once a state shows;
 // the screenshot command photographs it, and the accessibility test audits it.
-import { DEMO_APPLICANT_EMAIL, ApiUser, createEmail, createVin, REVIEWER_EMAIL } from './api-user.js';
+import {
+  DEMO_APPLICANT_EMAIL,
+  ApiUser,
+  createEmail,
+  createVin,
+  REVIEWER_EMAIL,
+} from './api-user.js';
 import { DESKTOP_VIEWPORT } from './browser.js';
 import { expect } from './fixtures.js';
 import { getSpecimen } from './specimens.js';
@@ -33,7 +39,12 @@ async function tourNewAccount({ app }, visitState) {
   await app.getField('رمز التحقق').first().fill(code);
   await expect(app.getButton('حفظ ومتابعة')).toBeVisible();
   await visitState('profile-setup');
-  await app.fillFields({ 'الاسم الكامل': 'ريم خالد السالم', 'رقم الهوية أو الإقامة': '٣٠٠٠٠٠١٢٣٤', 'رقم الجوال': '٠٥٠٠٠٠٠١٢٣', 'تاريخ الميلاد': '١٥/٠١/١٤٢١' });
+  await app.fillFields({
+    'الاسم الكامل': 'ريم خالد السالم',
+    'رقم الهوية أو الإقامة': '٣٠٠٠٠٠١٢٣٤',
+    'رقم الجوال': '٠٥٠٠٠٠٠١٢٣',
+    'تاريخ الميلاد': '١٥/٠١/١٤٢١',
+  });
   await app.pressButton('حفظ ومتابعة');
   await visitState('profile-setup-error');
   await app.fillFields({ 'رقم الهوية أو الإقامة': '١٠٠٠٠٠١٢٣٨' });
@@ -119,7 +130,10 @@ async function tourDemoAccount({ app }, visitState) {
   await visitAndReturn(app, visitState, /^الإشعارات/, 'notifications-full');
   await visitAndReturn(app, visitState, /مرفوض.*APP-/, 'application-rejected');
   await visitAndReturn(app, visitState, /مقبول.*APP-/, 'application-accepted');
-  await app.getButton(/قيد المراجعة.*APP-/).first().click();
+  await app
+    .getButton(/قيد المراجعة.*APP-/)
+    .first()
+    .click();
   await visitState('application-under-review');
   await visitAndReturn(app, visitState, 'عرض رخصة القيادة', 'document-viewer');
 }
@@ -140,7 +154,7 @@ async function tourAccount({ app }, visitState) {
 
 async function tourNetworkStates({ app, page }, visitState) {
   const leaveUnanswered = () => {};
-await page.route(LIST_REQUESTS, leaveUnanswered);
+  await page.route(LIST_REQUESTS, leaveUnanswered);
   await app.signIn(DEMO_APPLICANT_EMAIL);
   await visitTabs(app, visitState, 'loading');
 
@@ -164,11 +178,29 @@ await page.route(LIST_REQUESTS, leaveUnanswered);
 }
 
 async function tourLongestTexts({ app, server, reviewer }, visitState) {
-  const applicant = await ApiUser.register(server, { fullName: 'عبدالرحمن بن عبدالعزيز بن عبدالمحسن بن عبداللطيف بن إبراهيم آل عبدالكريم التميمي القحطاني' });
-  const vehicle = await applicant.addVehicle({ make: 'مرسيدس بنز مايباخ', model: 'جي إل إس 600 فورماتيك الإصدار الليلي الخاص المحدود', colour: 'أزرق ليلي لؤلؤي بسقف فضي', valueSar: 1_234_567 });
-  const application = await applicant.submitApplication({ vehicleId: vehicle.id, type: 'comprehensive' });
-  const coverage = Array.from({ length: 30 }, (_, index) => ({ item: `تغطية الزجاج الأمامي والخلفي وفتحة السقف وحساسات الأمان، البند ${index + 1}`, limitSar: 12_345_678 - index }));
-  await reviewer.acceptApplication(application, { coverage, premiumSar: 987_654, policyNumber: `MOTOR/COMPREHENSIVE/2027/${application.reference}` });
+  const applicant = await ApiUser.register(server, {
+    fullName:
+      'عبدالرحمن بن عبدالعزيز بن عبدالمحسن بن عبداللطيف بن إبراهيم آل عبدالكريم التميمي القحطاني',
+  });
+  const vehicle = await applicant.addVehicle({
+    make: 'مرسيدس بنز مايباخ',
+    model: 'جي إل إس 600 فورماتيك الإصدار الليلي الخاص المحدود',
+    colour: 'أزرق ليلي لؤلؤي بسقف فضي',
+    valueSar: 1_234_567,
+  });
+  const application = await applicant.submitApplication({
+    vehicleId: vehicle.id,
+    type: 'comprehensive',
+  });
+  const coverage = Array.from({ length: 30 }, (_, index) => ({
+    item: `تغطية الزجاج الأمامي والخلفي وفتحة السقف وحساسات الأمان، البند ${index + 1}`,
+    limitSar: 12_345_678 - index,
+  }));
+  await reviewer.acceptApplication(application, {
+    coverage,
+    premiumSar: 987_654,
+    policyNumber: `MOTOR/COMPREHENSIVE/2027/${application.reference}`,
+  });
   await app.signIn(applicant.email);
   await visitAndReturn(app, visitState, /موديل/, 'vehicle-detail-long');
   await visitTabs(app, visitState, 'long');
@@ -200,17 +232,31 @@ async function tourReviewDesk({ app, page }, visitState) {
   await visitState('desk');
   await visitAndReturn(app, visitState, 'قبول الطلب وإصدار الوثيقة', 'desk-confirmation', 'إلغاء');
   await app.chooseOption('مرفوض');
-  await app.getButton(/APP-.*مرفوض/).first().click();
+  await app
+    .getButton(/APP-.*مرفوض/)
+    .first()
+    .click();
   await visitState('desk-decided');
 }
 
-export const SCREEN_TOURS = [tourNewAccount, tourVehicles, tourWizard, tourDemoAccount, tourAccount, tourNetworkStates, tourLongestTexts, tourReviewOnPhone, tourReviewDesk];
+export const SCREEN_TOURS = [
+  tourNewAccount,
+  tourVehicles,
+  tourWizard,
+  tourDemoAccount,
+  tourAccount,
+  tourNetworkStates,
+  tourLongestTexts,
+  tourReviewOnPhone,
+  tourReviewDesk,
+];
 
 const MODAL_TRANSITION_MS = 400;
 
 /** Waits for content and for transitions, unless the state is itself a loading one. */
 export async function waitUntilSettled(page, stateName) {
   await expect(page.getByRole('main')).toBeVisible();
-  if (!stateName.endsWith('-loading')) await expect(page.getByRole('progressbar', { name: 'قيد التحميل' })).toHaveCount(0);
+  if (!stateName.endsWith('-loading'))
+    await expect(page.getByRole('progressbar', { name: 'قيد التحميل' })).toHaveCount(0);
   await page.waitForTimeout(MODAL_TRANSITION_MS);
 }

@@ -16,7 +16,9 @@ async function listFiles(pattern) {
 
 // Otherwise the fonts would be requested only after the script has run.
 async function preloadFonts() {
-  const links = (await listFiles(/\.ttf$/)).map((path) => `<link rel="preload" as="font" href="${BASE_PATH}${path}" crossorigin>`);
+  const links = (await listFiles(/\.ttf$/)).map(
+    (path) => `<link rel="preload" as="font" href="${BASE_PATH}${path}" crossorigin>`,
+  );
   const html = await readFile(resolveOutput('index.html'), 'utf8');
   await writeFile(resolveOutput('index.html'), html.replace('</head>', `${links.join('')}</head>`));
 }
@@ -25,7 +27,10 @@ async function writeServiceWorker() {
   const urls = [BASE_PATH, ...(await listFiles(/\.(js|ttf)$/)).map((path) => BASE_PATH + path)];
   const manifest = { version: hash('sha1', urls.join()), urls };
   const source = await readFile(new URL('service-worker.js', import.meta.url), 'utf8');
-  await writeFile(resolveOutput('service-worker.js'), `self.appShell = ${JSON.stringify(manifest)};\n${source}`);
+  await writeFile(
+    resolveOutput('service-worker.js'),
+    `self.appShell = ${JSON.stringify(manifest)};\n${source}`,
+  );
 }
 
 async function compressFile(path) {

@@ -9,7 +9,9 @@ const readCached = (url) => caches.match(url, { cacheName: CACHE_NAME, ignoreVar
 
 async function deleteOutdatedCaches() {
   const names = await caches.keys();
-  const outdatedNames = names.filter((name) => name.startsWith(CACHE_PREFIX) && name !== CACHE_NAME);
+  const outdatedNames = names.filter(
+    (name) => name.startsWith(CACHE_PREFIX) && name !== CACHE_NAME,
+  );
   await Promise.all(outdatedNames.map((name) => caches.delete(name)));
 }
 
@@ -23,7 +25,12 @@ self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { pathname } = new URL(request.url);
   if (request.mode === 'navigate') {
-    event.respondWith(fetch(request).then((response) => (response.status >= 500 ? readCached(PAGE_URL) : response), () => readCached(PAGE_URL)));
+    event.respondWith(
+      fetch(request).then(
+        (response) => (response.status >= 500 ? readCached(PAGE_URL) : response),
+        () => readCached(PAGE_URL),
+      ),
+    );
   } else if (self.appShell.urls.includes(pathname)) {
     event.respondWith(readCached(pathname).then((response) => response ?? fetch(request)));
   }

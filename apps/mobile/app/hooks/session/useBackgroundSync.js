@@ -39,9 +39,9 @@ export function useBackgroundSync() {
   }, [updateClock]);
 
   useEffect(() => {
-cacheAppShell?.();
-}, [cacheAppShell]);
+    cacheAppShell?.();
+  }, [cacheAppShell]);
 
-useForegroundEffect(updateClock);
+  useForegroundEffect(updateClock);
   useForegroundEffect(useCallback(() => dispatch(api.util.invalidateTags(ALL_TAGS)), [dispatch]));
 }
