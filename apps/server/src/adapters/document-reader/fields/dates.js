@@ -1,0 +1,61 @@
+import { parseDate } from '@mizalla/rules/date-fields';
+import { countDaysBetween } from '@mizalla/rules/dates';
+import { MIN_VEHICLE_YEAR, parseVehicleYear } from '@mizalla/rules/vehicle-fields';
+import { DOUBTFUL, electValue } from './elect-value.js';
+import { getNumbers } from './numbers.js';
+
+const DAYS_PER_YEAR = 365.25;
+const DATE_LABELS = ['birthDate', 'expiryDate', 'otherDate'];
+
+// In years from today. No other date on a card falls in the `distinctive` range.
+const DATE_RANGES = {
+  birthDate: { plausible: [-110, -14], distinctive: [-100, -21] },
+  expiryDate: { plausible: [-14, 21], distinctive: [0, 11] },
+};
+
+const VIN_YEAR_INDEX = 9;
+const VIN_YEAR_CODES = 'ABCDEFGHJKLMNPRSTVWXY123456789';
+
+/** Extracts `fieldName`, which is 'birthDate' or 'expiryDate', from dates in either calendar. */
+export function extractDate({ cells }, fieldName, today) {
+  const { plausible, distinctive } = DATE_RANGES[fieldName];
+  const isInRange = (date, [minYears, maxYears]) => {
+    const years = countDaysBetween(today, date) / DAYS_PER_YEAR;
+    return years > minYears && years < maxYears;
+  };
+  const getCeiling = ({ value, label, text }) => {
+    // A one-digit day or month may be a two-digit one with a digit missed.
+    if (text.length < 'yyyy/mm/dd'.length) return DOUBTFUL;
+    if (label === fieldName) return 1;
+    return isInRange(value, distinctive) ? 0.8 : 0.2;
+  };
+
+  const votes = cells
+    .flatMap(getNumbers)
+    .filter(
+      ({ text, label }) => /\D/.test(text) && (label === fieldName || !DATE_LABELS.includes(label)),
+    )
+    .map((number) => ({ ...number, value: parseDate(number.text).value }))
+    .filter(({ value }) => value && isInRange(value, plausible))
+    .map((date) => ({ ...date, ceiling: getCeiling(date) }));
+  return electValue(votes);
+}
+
+/** Many manufacturers encode the model year in the VIN, so a match confirms a reading. */
+function isEncodedInVin(year, vin) {
+  return (
+    vin?.[VIN_YEAR_INDEX] === VIN_YEAR_CODES[(year - MIN_VEHICLE_YEAR) % VIN_YEAR_CODES.length]
+  );
+}
+
+export function extractYear({ cells }, vin, today) {
+  const votes = cells
+    .filter(({ label }) => [undefined, 'year', 'model'].includes(label))
+    .flatMap(getNumbers)
+    .filter(({ text }) => parseVehicleYear(text, { today }).value)
+    .flatMap(({ text, confidence, label }) => {
+      const vote = { value: text, confidence, ceiling: label ? 1 : DOUBTFUL };
+      return isEncodedInVin(Number(text), vin) ? [vote, { value: text, confidence: 0.5 }] : [vote];
+    });
+  return electValue(votes);
+}

@@ -1,0 +1,65 @@
+import { parseNationalId } from '@mizalla/rules/person-fields';
+import { findMakeByVin } from '@mizalla/rules/vehicle-catalogue';
+import { parseVin } from '@mizalla/rules/vehicle-fields';
+import { DOUBTFUL, electValue } from './elect-value.js';
+import { getNumbers } from './numbers.js';
+import { getWordRuns, joinWords } from './words.js';
+
+const SEQUENCE_NUMBER_LENGTH = 9;
+// One misreading in about ten passes a check digit.
+const UNDETECTED_ERROR_RATE = 0.2;
+const FAILED_CHECK_FACTOR = 0.4;
+
+function applyCheckDigit(confidence, isValid) {
+  return isValid ? 1 - (1 - confidence) * UNDETECTED_ERROR_RATE : confidence * FAILED_CHECK_FACTOR;
+}
+
+export function extractNationalId({ cells, captionNames }) {
+  const numbers = cells.flatMap(getNumbers);
+  const isUnaccountedFor = (label) =>
+    captionNames.has(label) &&
+    !numbers.some((number) => number.label === label && number.text.length > 8);
+  const unlabelledCeiling = ['employer', 'vehicleUser'].some(isUnaccountedFor) ? DOUBTFUL : 0.8;
+
+  const votes = numbers
+    .filter(({ label }) => !['employer', 'vehicleUser', 'sequenceNumber'].includes(label))
+    .map((number) => ({ ...number, ...parseNationalId(number.text) }))
+    .filter(({ value, text }) => value === text)
+    .map(({ value, warning, confidence, label }) => ({
+      value,
+      confidence: applyCheckDigit(confidence, !warning),
+      ceiling: label === 'id' ? 1 : unlabelledCeiling,
+    }));
+  return electValue(votes);
+}
+
+export function extractSequenceNumber({ cells }) {
+  const votes = cells
+    .flatMap(getNumbers)
+    .filter(({ text, label }) => (label === 'sequenceNumber' ? /^\d{7,9}$/ : /^\d{9}$/).test(text))
+    .filter(({ label }) => !['id', 'vehicleUser', 'vin'].includes(label))
+    .map(({ text, confidence, label }) => ({
+      value: text.padStart(SEQUENCE_NUMBER_LENGTH, '0'),
+      confidence,
+      // A shorter number is either an old one or one with a digit missed.
+      ceiling: label === 'sequenceNumber' && text.length === SEQUENCE_NUMBER_LENGTH ? 1 : DOUBTFUL,
+    }));
+  return electValue(votes);
+}
+
+export function extractVin({ cells }) {
+  const votes = cells
+    .flatMap(({ latinWords }) => getWordRuns(latinWords))
+    .map((words) => joinWords(words, ''))
+    .map(({ text, confidence }) => ({
+      confidence,
+      ...parseVin(text.replace(/[OQ]/gi, '0').replace(/[Iil]/g, '1')),
+    }))
+    .filter(({ value }) => /[A-Z].*\d{4}$/.test(value))
+    .map(({ value, warning, confidence }) => ({
+      value,
+      confidence: applyCheckDigit(confidence, !warning),
+      ceiling: findMakeByVin(value) || confidence > 0.8 ? 1 : DOUBTFUL,
+    }));
+  return electValue(votes);
+}

@@ -1,0 +1,135 @@
+import { maxBy, sumBy, takeWhile } from 'es-toolkit';
+import { recognizeDigitsAndPlateLetters } from '../arabic-digits/recognize-digits.js';
+import { createArabicRecognizer } from './arabic-recognizer.js';
+import { cropLines, flipCrop } from './crop-lines.js';
+import { findLines } from './find-lines.js';
+import { createLatinRecognizer } from './latin-recognizer.js';
+import { findGapNear, getInkSpan, renderLine } from './render-line.js';
+import { createTextDetector } from './text-detector.js';
+
+/**
+ * @typedef {{text: string, confidence: number, left: number, right: number}} Word
+ * @typedef {object} Line What each recogniser made of one line, in page coordinates.
+ * @property {number} left
+ * @property {number} right
+ * @property {number} y
+ * @property {number} height
+ * @property {Word[][]} arabicReadings Alternative readings, each from right to left.
+ * @property {Word[]} latinWords
+ * @property {Word[]} digitRuns Arabic-Indic numbers, in ASCII digits.
+ * @property {Word[]} letterRuns Spaced plate letters, from left to right.
+ */
+
+// Tesseract's errors change with the framing, so agreement between framings is evidence.
+const ARABIC_FRAMINGS = [
+  { marginX: 0.2, marginY: 0.2 },
+  { marginX: 0.25, marginY: 0.32, stretch: 1.1 },
+  { marginX: 0.1, marginY: 0.08 },
+];
+const LATIN_FRAMING = { marginX: 0.3, marginY: 0.3 };
+const DIGIT_FRAMING = { marginX: 0.15, marginY: 0.15 };
+const MIN_UPRIGHT_LETTER_COUNT = 30;
+
+const isSureArabic = ({ text, confidence }) => confidence >= 0.8 && /^([ء-ي]{3,}|بن):?$/.test(text);
+const isSureLatin = ({ text, confidence }) => confidence >= 0.93 && /\w/.test(text);
+const isSureNumber = ({ text, confidence }) => confidence >= 0.5 && text.length >= 4;
+const joinWords = (words) => words.map(({ text }) => text).join(' ');
+
+function hasRoomForText(crop, { left, right }) {
+  return right - left > 0.6 * crop.ink.height;
+}
+
+async function readSpan(recognize, crop, span, framing) {
+  if (!hasRoomForText(crop, span)) return [];
+  const { image, locateWords } = renderLine(crop, span, framing);
+  return locateWords(await recognize(image));
+}
+
+function readDigits(crop, span) {
+  const { image, locateWords } = renderLine(crop, span, DIGIT_FRAMING);
+  const { digitRuns, letterRuns } = recognizeDigitsAndPlateLetters(image);
+  return { digitRuns: locateWords(digitRuns), letterRuns: locateWords(letterRuns) };
+}
+
+function countSureLetters(drafts) {
+  const sureWords = drafts.flatMap(({ firstReading }) => firstReading).filter(isSureArabic);
+  return sumBy(sureWords, ({ text }) => text.length);
+}
+
+/** Reads every crop as Arabic, and again upside down if that yields little. */
+async function readUprightDrafts({ recognizeArabic }, crops) {
+  const readDraft = async (crop) => ({
+    crop,
+    firstReading: await readSpan(recognizeArabic, crop, getInkSpan(crop), ARABIC_FRAMINGS[0]),
+  });
+  const drafts = await Promise.all(crops.map(readDraft));
+  if (countSureLetters(drafts) >= MIN_UPRIGHT_LETTER_COUNT) return drafts;
+  const flippedDrafts = await Promise.all(crops.map(flipCrop).map(readDraft));
+  return maxBy([drafts, flippedDrafts], countSureLetters);
+}
+
+async function rereadArabic({ recognizeArabic }, { crop, firstReading }, span) {
+  if (!hasRoomForText(crop, span)) return [];
+  const readings = [firstReading.filter(({ left, right }) => (left + right) / 2 > span.left)];
+  readings.push(await readSpan(recognizeArabic, crop, span, ARABIC_FRAMINGS[1]));
+  if (joinWords(readings[0]) !== joinWords(readings[1])) {
+    readings.push(await readSpan(recognizeArabic, crop, span, ARABIC_FRAMINGS[2]));
+  }
+  return readings;
+}
+
+/** Arabic words start at a line's right; each recogniser gets what the others leave unexplained. */
+async function completeDraft(engines, draft) {
+  const { crop, firstReading } = draft;
+  const { left, right } = getInkSpan(crop);
+
+  const lastArabicWord = takeWhile(firstReading, isSureArabic).at(-1);
+  const otherSpan = {
+    left,
+    right: lastArabicWord ? findGapNear(crop, lastArabicWord.left) : right,
+  };
+  const latinWords = await readSpan(engines.recognizeLatin, crop, otherSpan, LATIN_FRAMING);
+
+  const sureLatinWords = takeWhile(latinWords, isSureLatin);
+  const latinEnd = joinWords(sureLatinWords).length >= 2 ? sureLatinWords.at(-1).right : left;
+  const { digitRuns, letterRuns } = hasRoomForText(crop, { ...otherSpan, left: latinEnd })
+    ? readDigits(crop, otherSpan)
+    : { digitRuns: [], letterRuns: [] };
+
+  const otherEnd = Math.max(latinEnd, ...digitRuns.filter(isSureNumber).map((run) => run.right));
+  const arabicSpan = { left: otherEnd > left ? findGapNear(crop, otherEnd) : left, right };
+  const arabicReadings = await rereadArabic(engines, draft, arabicSpan);
+  return { arabicReadings, latinWords, digitRuns, letterRuns };
+}
+
+function placeOnPage(crop, { arabicReadings, latinWords, digitRuns, letterRuns }) {
+  const convertX = (x) => crop.centre.x + (x - crop.ink.x) / crop.scale;
+  const placeSpan = (span) => ({ ...span, left: convertX(span.left), right: convertX(span.right) });
+  return {
+    ...placeSpan(getInkSpan(crop)),
+    y: crop.centre.y,
+    height: crop.ink.height / crop.scale,
+    arabicReadings: arabicReadings.map((words) => words.map(placeSpan)),
+    latinWords: latinWords.map(placeSpan),
+    digitRuns: digitRuns.map(placeSpan),
+    letterRuns: letterRuns.map(placeSpan),
+  };
+}
+
+/** Loads the OCR models and returns a function from a GreyImage to its Lines. */
+export async function createLineReader() {
+  const [recognizeArabic, detectText, recognizeLatin] = await Promise.all([
+    createArabicRecognizer(),
+    createTextDetector(),
+    createLatinRecognizer(),
+  ]);
+  const engines = { recognizeArabic, recognizeLatin };
+
+  return async function readLines(page) {
+    const crops = cropLines(page, await findLines(page, detectText));
+    const drafts = await readUprightDrafts(engines, crops);
+    return Promise.all(
+      drafts.map(async (draft) => placeOnPage(draft.crop, await completeDraft(engines, draft))),
+    );
+  };
+}

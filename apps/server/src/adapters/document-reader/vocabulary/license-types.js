@@ -1,0 +1,20 @@
+/** Classes of driving licence. Of those that share an English name, the first is the default. */
+export const LICENSE_TYPES = [
+  { name: 'خصوصي', englishName: 'Private' },
+  { name: 'خاصة', englishName: 'Private' },
+  { name: 'عمومي', englishName: 'Public' },
+  { name: 'عامة', englishName: 'Public' },
+  { name: 'أجرة', englishName: 'Taxi' },
+  { name: 'نقل خفيف', englishName: 'Light Transport' },
+  { name: 'نقل ثقيل', englishName: 'Heavy Transport' },
+  { name: 'نقل عام', englishName: 'Public Transport' },
+  { name: 'حافلة', englishName: 'Bus' },
+  { name: 'حافلة صغيرة', englishName: 'Minibus' },
+  { name: 'حافلة كبيرة', englishName: 'Large Bus' },
+  { name: 'دراجة آلية', englishName: 'Motorcycle' },
+  { name: 'دراجة نارية', englishName: 'Motorcycle' },
+  { name: 'مركبات أشغال عامة', englishName: 'Public Works' },
+  { name: 'معدات ثقيلة', englishName: 'Heavy Equipment' },
+  { name: 'مؤقتة', englishName: 'Temporary' },
+  { name: 'دبلوماسية', englishName: 'Diplomatic' },
+];
