@@ -12,6 +12,7 @@ import { isArabic } from './fuzzy-text.js';
 import { joinWords } from './words.js';
 
 const CLEAR_CONFIDENCE = 0.8;
+const MAX_UNLISTED_WORD_COUNT = 4;
 const MIN_UNLABELLED_SCORE = 3;
 
 /** Returns the cell's Arabic text if two readings agree on it and one of them is confident. */
@@ -46,32 +47,39 @@ function isSpellingVariant(text, name) {
   return getStem(text) === getStem(name);
 }
 
-function readArabicValue(cell, phrases) {
+function getPrintedSpelling(match, clearText) {
+  const { name } = match.phrase.entry;
+  if (clearText && isSpellingVariant(clearText, name)) return clearText;
+  const isPrintedAsOneWord = match.words.length === 1 && /^\S{4,} \S{4,}$/.test(name);
+  return isPrintedAsOneWord ? name.replace(' ', '') : name;
+}
+
+function readArabicValue(cell, phrases, isTransliterated) {
   const match = findEntry(cell.arabicReadings, phrases, cell.label);
   const clearText = getClearText(cell);
   if (match) {
     const { entry } = match.phrase;
-    if (clearText && isSpellingVariant(clearText, entry.name))
-      return { value: clearText, confidence: 0.93, entry };
+    const value = isTransliterated ? getPrintedSpelling(match, clearText) : entry.name;
+    if (value === clearText) return { value, confidence: 0.95, entry };
     const isOtherValue =
-      clearText && cell.label && (match.distance > 1 || clearText.length > entry.name.length + 2);
-    if (!isOtherValue) return { value: entry.name, confidence: getMatchConfidence(match), entry };
+      clearText && cell.label && (match.distance > 1 || clearText.length > value.length + 2);
+    if (!isOtherValue) return { value, confidence: getMatchConfidence(match), entry };
   }
   if (!cell.label) return undefined;
-  if (clearText) return { value: clearText, confidence: 0.65, entry: match?.phrase.entry };
   const readings = cell.arabicReadings
+    .filter((words) => words.length <= MAX_UNLISTED_WORD_COUNT)
     .map((words) => joinWords(words))
-    .filter(({ text }) => /^[ء-ي]{2}/.test(text));
-  const bestReading = maxBy(readings, ({ confidence }) => confidence);
-  return bestReading?.confidence > 0.4
-    ? { value: bestReading.text, confidence: bestReading.confidence / 2 }
-    : undefined;
+    .filter(({ text, confidence }) => /^[ء-ي]{2}/.test(text) && confidence > 0.4);
+  if (readings.length === 0) return undefined;
+  if (clearText) return { value: clearText, confidence: 0.65, entry: match?.phrase.entry };
+  const { text, confidence } = maxBy(readings, (reading) => reading.confidence);
+  return { value: text, confidence: confidence / 2 };
 }
 
 /** Extracts a value that is usually one of `entries`, printed in Arabic, English or both. */
 function extractCatalogueValue(
   { cells },
-  { labels, entries, unlabelledCeiling = 0.8, expectedEntry },
+  { labels, entries, isTransliterated = false, unlabelledCeiling = 0.8, expectedEntry },
 ) {
   const arabicPhrases = indexPhrases(entries.map((entry) => ({ text: entry.name, entry })));
   const englishPhrases = indexPhrases(entries.map((entry) => ({ text: entry.englishName, entry })));
@@ -79,7 +87,10 @@ function extractCatalogueValue(
   const getCeiling = (cell) => (cell.label ? 1 : unlabelledCeiling);
 
   const arabicVotes = candidateCells
-    .map((cell) => ({ ...readArabicValue(cell, arabicPhrases), ceiling: getCeiling(cell) }))
+    .map((cell) => ({
+      ...readArabicValue(cell, arabicPhrases, isTransliterated),
+      ceiling: getCeiling(cell),
+    }))
     .filter(({ value }) => value);
   const getPrintedName = ({ name, englishName }) =>
     maxBy(
@@ -113,6 +124,7 @@ export function extractMake(layout, vin) {
   return extractCatalogueValue(layout, {
     labels: ['make'],
     entries: VEHICLE_MAKES,
+    isTransliterated: true,
     expectedEntry: findMakeByVin(vin),
   });
 }
@@ -122,6 +134,7 @@ export function extractModel(layout, makeName) {
   return extractCatalogueValue(layout, {
     labels: ['model', 'type'],
     entries: make?.models ?? VEHICLE_MAKES.flatMap(({ models }) => models),
+    isTransliterated: true,
     unlabelledCeiling: make ? 0.8 : DOUBTFUL,
   });
 }

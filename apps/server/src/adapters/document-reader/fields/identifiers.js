@@ -47,9 +47,14 @@ export function extractSequenceNumber({ cells }) {
   return electValue(votes);
 }
 
+function isStrayLetter({ text, confidence }) {
+  return /^[ilr]$/.test(text) && confidence < 0.9;
+}
+
 export function extractVin({ cells }) {
   const votes = cells
-    .flatMap(({ latinWords }) => getWordRuns(latinWords))
+    // A VIN has no lower case, so an unsure lower-case letter is an artefact of the recogniser.
+    .flatMap(({ latinWords }) => getWordRuns(latinWords.filter((word) => !isStrayLetter(word))))
     .map((words) => joinWords(words, ''))
     .map(({ text, confidence }) => ({
       confidence,

@@ -1,112 +1,101 @@
-import { maxBy, meanBy, minBy, sortBy, sumBy, uniq } from 'es-toolkit';
-import { NAME_PARTS } from '../vocabulary/person-names.js';
+import { maxBy, minBy, sortBy, sumBy } from 'es-toolkit';
 import { DOUBTFUL } from './elect-value.js';
 import { createMatchKey, getDistance } from './fuzzy-text.js';
 import { isSameRow } from './layout.js';
-import { getArabicConsonants, getLatinConsonants } from './transliteration.js';
+import { isKnownPart, resolveNamePart } from './name-parts.js';
+import { getLatinSupport, hasUnexplainedLatinWord } from './transliteration.js';
 import { getGap, joinWords } from './words.js';
 
-const KNOWN_PARTS = uniq(NAME_PARTS).map((text) => ({ text, key: createMatchKey(text) }));
-const KNOWN_LETTERS = new Set(KNOWN_PARTS.map(({ key }) => key.letters));
-
-const MAX_CORRECTION_DISTANCE = 2;
-const UNKNOWN_PART_COST = 1.2;
-const MAX_WORD_GAP = 1.2;
-
-const isKnownPart = ({ text }) => KNOWN_LETTERS.has(createMatchKey(text).letters);
-
-/** Chooses the name part that best explains the `observations` of one printed word. */
-function resolvePart(observations, latinConsonants) {
-  const keys = observations.map(({ text }) => createMatchKey(text));
-  const knownCandidates = KNOWN_PARTS.filter((part) =>
-    keys.some(
-      (key) =>
-        getDistance(key, part.key) <= Math.min(MAX_CORRECTION_DISTANCE, key.letters.length / 2.5),
-    ),
-  ).map((part) => ({ ...part, baseCost: 0 }));
-  const unknownCandidates = observations
-    .filter((word) => !isKnownPart(word))
-    .map(({ text, confidence }) => ({
-      text,
-      key: createMatchKey(text),
-      baseCost: UNKNOWN_PART_COST + 2 * (0.8 - Math.max(confidence, 0.4)),
-    }));
-
-  const candidates = [...knownCandidates, ...unknownCandidates].map(({ text, key, baseCost }) => {
-    const consonants = getArabicConsonants(text);
-    const isConfirmed = latinConsonants.includes(consonants);
-    const distance = meanBy(keys, (observedKey) => getDistance(observedKey, key));
-    const spellingCost = observations.some((word) => word.text === text) ? 0 : 0.05;
-    const cost =
-      baseCost + distance + spellingCost - (isConfirmed ? 0.5 + 0.15 * consonants.length : 0);
-    return { text, key, cost, distance, isConfirmed, isKnown: baseCost === 0 };
-  });
-  const [best, ...others] = sortBy(candidates, ['cost']);
-  const margin =
-    (others.find(({ key }) => key.letters !== best.key.letters)?.cost ?? Infinity) - best.cost;
-  const engineConfidence = Math.max(...observations.map(({ confidence }) => confidence));
-
-  let confidence = DOUBTFUL;
-  if (best.isKnown && best.distance === 0 && (best.isConfirmed || engineConfidence > 0.7))
-    confidence = 0.95;
-  else if (best.isKnown && margin >= 0.3 && best.distance <= (best.isConfirmed ? 1 : 0.5))
-    confidence = 0.8;
-  else if (best.distance === 0 && best.isConfirmed && engineConfidence > 0.85) confidence = 0.75;
-  return { text: best.text, confidence };
-}
+const OTHER_PERSON_LABELS = ['employer', 'vehicleUser'];
+const LABEL_SCORE = 2.5;
+const MIN_NAME_SCORE = 1.5;
+const MAX_READING_DISTANCE = 2.5;
+const MIN_USUAL_PART_COUNT = 3;
 
 function getNameReadings({ arabicReadings }) {
-  return arabicReadings.map((words) => words.filter(({ text }) => /^[ء-ي]{2,}$/.test(text)));
+  return arabicReadings
+    .map((words) => words.filter(({ text }) => /^[ء-ي]{2,}$/.test(text)))
+    .filter((words) => words.length > 0);
 }
 
 function scoreReading(words) {
   return sumBy(words, (word) => (isKnownPart(word) ? 1 : -0.2) + word.confidence / 10);
 }
 
+function getBestReading(cell) {
+  return maxBy(getNameReadings(cell), scoreReading) ?? [];
+}
+
 function scoreCell(cell) {
-  const readings = getNameReadings(cell).filter((words) => words.length > 0);
-  return Math.max(...readings.map(scoreReading)) + (cell.label === 'name' ? 2.5 : 0);
+  const words = getBestReading(cell);
+  return scoreReading(words) + (cell.label === 'name' && words.length > 1 ? LABEL_SCORE : 0);
 }
 
 /** Groups a cell's readings by printed word, following the reading that looks most like a name. */
 function alignReadings(cell) {
-  const readings = getNameReadings(cell);
-  const baseReading = maxBy(readings, scoreReading) ?? [];
-  return baseReading.map((baseWord) =>
-    readings
-      .map((words) => minBy(words, (word) => Math.abs(word.left - baseWord.left)))
+  return getBestReading(cell).map(({ text, left }) =>
+    getNameReadings(cell)
+      .map((words) => minBy(words, (word) => Math.abs(word.left - left)))
       .filter(
         (word) =>
-          word && getDistance(createMatchKey(word.text), createMatchKey(baseWord.text)) <= 2.5,
+          getDistance(createMatchKey(word.text), createMatchKey(text)) <= MAX_READING_DISTANCE,
       ),
   );
 }
 
-/** Extracts the holder's name, which often has no label, as the text richest in known name parts. */
-export function extractPersonName({ cells }) {
-  const candidateCells = cells.filter(({ label }) => !['employer', 'vehicleUser'].includes(label));
-  const nameCell = maxBy(candidateCells, scoreCell);
-  if (!nameCell || scoreCell(nameCell) < 1.5) return undefined;
-
-  const isContinuation = (cell) =>
-    [undefined, nameCell.label].includes(cell.label) &&
-    isSameRow(cell, nameCell) &&
-    getGap(cell, nameCell) < MAX_WORD_GAP * nameCell.height &&
-    scoreCell(cell) > 0;
-  const nameCells = sortBy(candidateCells.filter(isContinuation), [({ right }) => -right]);
-  const latinWords = cells
-    .filter((cell) => Math.abs(cell.y - nameCell.y) < 3 * nameCell.height)
-    .flatMap((cell) => cell.latinWords)
-    .filter(({ text, confidence }) => confidence > 0.5 || text.length > 5);
-  const latinConsonants = getLatinConsonants(joinWords(latinWords).text);
-
-  const parts = nameCells
-    .flatMap(alignReadings)
-    .map((observations) => resolvePart(observations, latinConsonants));
-  if (parts.length < 2) return undefined;
-  const { text, confidence } = joinWords(parts);
-  return {
-    value: text,
-    confidence: parts.length < 3 ? Math.min(confidence, DOUBTFUL) : confidence,
+/** Returns `nameCell` with the rest of a name that is split along its row or wraps, in order. */
+function collectNameCells(nameCell, cells) {
+  const isBeside = (cell) =>
+    isSameRow(cell, nameCell, 0.4) && getGap(cell, nameCell) < 1.2 * nameCell.height;
+  const isWrapped = (cell) => isSameRow(cell, nameCell, 1.7) && getGap(cell, nameCell) < 0;
+  const isContinuation = (cell) => {
+    const words = getBestReading(cell);
+    const clearParts = words.filter(
+      (word) => isKnownPart(word) && word.confidence > 0.6 && word.text.length > 2,
+    );
+    return (
+      [undefined, nameCell.label].includes(cell.label) &&
+      (isBeside(cell) || isWrapped(cell)) &&
+      clearParts.length > 0 &&
+      clearParts.length >= words.length / 2
+    );
   };
+  return sortBy(
+    cells.filter((cell) => cell === nameCell || isContinuation(cell)),
+    [({ y }) => Math.round((y - nameCell.y) / nameCell.height), ({ right }) => -right],
+  );
+}
+
+/** Returns the words of the name's Latin spelling, if one is printed near it. */
+function findLatinName(nameCell, cells) {
+  const getLatinWords = (cell) =>
+    cell.latinWords
+      .filter(({ text, confidence }) => /^[A-Z]\D/.test(text) && confidence > 0.4)
+      .map(({ text }) => text);
+  const arabicWords = getBestReading(nameCell);
+  return cells
+    .filter((cell) => cell !== nameCell && isSameRow(cell, nameCell, 3))
+    .map(getLatinWords)
+    .filter((latinWords) =>
+      arabicWords.some(({ text }) => text.length > 3 && getLatinSupport(text, latinWords) > 0),
+    )
+    .flat();
+}
+
+/** Extracts the holder's name, which often has no label, as the text richest in known name parts. */
+export function extractPersonName(layout) {
+  const cells = layout.cells.filter(({ label }) => !OTHER_PERSON_LABELS.includes(label));
+  const nameCell = maxBy(cells, scoreCell);
+  if (!nameCell || scoreCell(nameCell) < MIN_NAME_SCORE) return undefined;
+
+  const latinWords = findLatinName(nameCell, cells);
+  const parts = collectNameCells(nameCell, cells)
+    .flatMap(alignReadings)
+    .map((observations) => resolveNamePart(observations, latinWords));
+  if (parts.length < 2) return undefined;
+
+  const { text, confidence } = joinWords(parts);
+  const mayBeIncomplete =
+    parts.length < MIN_USUAL_PART_COUNT || hasUnexplainedLatinWord(text.split(' '), latinWords);
+  return { value: text, confidence: mayBeIncomplete ? DOUBTFUL : confidence };
 }

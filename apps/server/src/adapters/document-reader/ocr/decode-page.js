@@ -1,11 +1,13 @@
 import { openImage } from '../../../common/imaging/open-image.js';
 import { renderPdfPage } from '../../../common/imaging/pdf-renderer.js';
 
-const MAX_SIDE_PIXELS = 2400;
+const LONG_SIDE_PIXELS = 2400;
+// A scanned card may fill only a quarter of the page's length.
+const PDF_LONG_SIDE_PIXELS = 3200;
 
 async function openPage(bytes, mimeType) {
   if (mimeType !== 'application/pdf') return openImage(bytes);
-  const { image } = await renderPdfPage(bytes, { longSidePixels: 3200 });
+  const { image } = await renderPdfPage(bytes, { longSidePixels: PDF_LONG_SIDE_PIXELS });
   return image.trim();
 }
 
@@ -13,7 +15,7 @@ async function openPage(bytes, mimeType) {
 export async function decodePage(bytes, mimeType) {
   const page = await openPage(bytes, mimeType);
   const { data, info } = await page
-    .resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+    .resize(LONG_SIDE_PIXELS, LONG_SIDE_PIXELS, { fit: 'inside' })
     .greyscale()
     .raw()
     .toBuffer({ resolveWithObject: true });

@@ -1,11 +1,20 @@
-import { maxBy, sumBy } from 'es-toolkit';
-import { getBoundingRegion, getCorners, padRegion, rotatePoint } from './geometry.js';
+import { maxBy, sortBy, sumBy } from 'es-toolkit';
+import {
+  containsPoint,
+  getBoundingRegion,
+  getCorners,
+  getHorizontalGap,
+  getRegionPoint,
+  padRegion,
+  rotatePoint,
+} from './geometry.js';
 
-const COARSE_PIXEL_COUNT = 576 * 416;
-const FINE_PIXEL_COUNT = 1024 * 640;
+const COARSE_PIXEL_COUNT = 512 * 384;
+const FINE_PIXEL_COUNT = 896 * 576;
 const MIN_LINE_COUNT = 3;
 const MIN_ELONGATION = 2.5;
 const MAX_ANGLE_DEVIATION = 0.2;
+const MAX_FRAGMENT_OFFSET = 0.25;
 const AREA_PADDING_RATIO = 0.06;
 
 function getWeightedMean(regions, getValue) {
@@ -50,6 +59,21 @@ function fitRowAngle(regions) {
   return (y) => meanAngle + (covariance / variance) * (y - meanY);
 }
 
+/** Joins the fragments of a line, which the detector often splits between words. */
+function mergeFragments(regions) {
+  const lines = [];
+  for (const region of sortBy(regions, ['x'])) {
+    const index = lines.findIndex(
+      (line) =>
+        Math.abs(line.y - region.y) < MAX_FRAGMENT_OFFSET * Math.min(line.height, region.height) &&
+        getHorizontalGap(line, region) < 0,
+    );
+    if (index < 0) lines.push(region);
+    else lines[index] = getBoundingRegion([lines[index], region].flatMap(getCorners), 0);
+  }
+  return lines;
+}
+
 /**
  * Finds the text lines of a document at any rotation. The result may still be upside down.
  * @returns {Promise<{region: Region, centre: {x: number, y: number}}[]>} `region` is in image
@@ -58,12 +82,17 @@ function fitRowAngle(regions) {
 export async function findLines(image, detectText) {
   const { width, height } = image;
   const wholeImage = { x: width / 2, y: height / 2, width, height, angle: 0 };
-  const area = getTextArea(await detectText(image, wholeImage, COARSE_PIXEL_COUNT));
+  const coarseRegions = await detectText(image, wholeImage, COARSE_PIXEL_COUNT);
+  const area = getTextArea(coarseRegions);
   if (!area) return [];
 
-  const regions = await detectText(image, area, FINE_PIXEL_COUNT);
-  const alignedRegions = getAlignedRegions(regions, area.angle);
+  const fineRegions = await detectText(image, area, FINE_PIXEL_COUNT);
+  const alignedRegions = getAlignedRegions(fineRegions, area.angle);
   if (alignedRegions.length < MIN_LINE_COUNT) return [];
+  const missedRegions = coarseRegions.filter(
+    (coarse) =>
+      !fineRegions.some((fine) => containsPoint(fine, coarse) || containsPoint(coarse, fine)),
+  );
 
   const convertToAreaFrame = (region) => ({
     ...region,
@@ -71,12 +100,17 @@ export async function findLines(image, detectText) {
     angle: getDeviation(region, area.angle),
   });
   const getRowAngle = fitRowAngle(alignedRegions.map(convertToAreaFrame));
-  return regions.map((region) => {
-    const { x, y } = convertToAreaFrame(region);
-    const rowAngle = getRowAngle(y);
+  const pageRegions = [...fineRegions, ...missedRegions].map(convertToAreaFrame).map((region) => {
+    const estimatedY = region.y - region.x * Math.tan(getRowAngle(region.y));
+    return { ...region, y: region.y - region.x * Math.tan(getRowAngle(estimatedY)), angle: 0 };
+  });
+
+  return mergeFragments(pageRegions).map((line) => {
+    const { x, y } = line;
+    const position = getRegionPoint(area, { x, y: y + x * Math.tan(getRowAngle(y)) });
     return {
-      region: { ...region, angle: area.angle + rowAngle },
-      centre: { x, y: y - x * Math.tan(rowAngle) },
+      region: { ...line, ...position, angle: area.angle + getRowAngle(y) },
+      centre: { x, y },
     };
   });
 }

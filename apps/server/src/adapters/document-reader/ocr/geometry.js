@@ -39,3 +39,8 @@ export function containsPoint(region, point) {
   const { x, y } = rotatePoint({ x: point.x - region.x, y: point.y - region.y }, -region.angle);
   return Math.abs(x) < region.width / 2 && Math.abs(y) < region.height / 2;
 }
+
+/** Returns the distance between two upright regions, which is negative if they overlap. */
+export function getHorizontalGap(first, second) {
+  return Math.abs(first.x - second.x) - (first.width + second.width) / 2;
+}

@@ -6,6 +6,8 @@ import { clamp } from 'es-toolkit';
  *   A rectangle centred on (x, y) and rotated clockwise by `angle` radians.
  */
 
+export const WHITE = 255;
+
 function interpolatePixel({ pixels, width, height }, x, y) {
   const clampedX = clamp(x - 0.5, 0, width - 1.001);
   const clampedY = clamp(y - 0.5, 0, height - 1.001);
@@ -43,6 +45,19 @@ export function sampleRegion(image, region, { width, height }) {
       }
       pixels[row * width + column] = sum / sampleCount ** 2;
     }
+  }
+  return { pixels, width, height };
+}
+
+/** Returns an image of the same size that is white outside `box`. */
+export function copyBox(image, { left, right, top = 0, bottom = image.height }) {
+  const { width, height } = image;
+  const [firstColumn, endColumn] = [left, right].map((x) => clamp(Math.round(x), 0, width));
+  const [firstRow, endRow] = [top, bottom].map((y) => clamp(Math.round(y), 0, height));
+  const pixels = new Uint8Array(width * height).fill(WHITE);
+  for (let row = firstRow; row < endRow; row++) {
+    const startIndex = row * width + firstColumn;
+    pixels.set(image.pixels.subarray(startIndex, row * width + endColumn), startIndex);
   }
   return { pixels, width, height };
 }

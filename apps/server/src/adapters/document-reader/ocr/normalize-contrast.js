@@ -1,32 +1,24 @@
 import { clamp, range } from 'es-toolkit';
-
-export const WHITE = 255;
+import { WHITE } from './grey-image.js';
 
 const INK_QUANTILE = 0.03;
 const PAPER_QUANTILE = 0.7;
-// Background patterns lighter than this fraction of the ink's contrast become white.
-const NOISE_FLOOR = 0.08;
+// Text covers less of an image than this, so the quantile falls on the background's pattern.
+const PATTERN_QUANTILE = 0.25;
+const WHITE_POINT_RANGE = [0.55, 0.92];
 
-function getSortedPixels({ pixels, width }, { left, right, top, bottom }) {
-  const rowLength = right - left;
-  const selection = new Uint8Array(rowLength * (bottom - top));
+function getQuantile({ pixels, width }, { left, right, top, bottom }, quantile) {
+  const histogram = new Uint32Array(WHITE + 1);
   for (let row = top; row < bottom; row++) {
-    selection.set(
-      pixels.subarray(row * width + left, row * width + right),
-      (row - top) * rowLength,
-    );
+    for (let column = left; column < right; column++) histogram[pixels[row * width + column]]++;
   }
-  return selection.sort();
-}
-
-function getQuantile(sortedValues, quantile) {
-  return sortedValues[Math.floor(quantile * sortedValues.length)];
+  let remainingCount = quantile * (right - left) * (bottom - top);
+  return histogram.findIndex((count) => (remainingCount -= count) < 0);
 }
 
 function isLightOnDark(image, textBox) {
-  const sortedPixels = getSortedPixels(image, textBox);
   const [darkest, median, lightest] = [INK_QUANTILE, 0.5, 1 - INK_QUANTILE].map((quantile) =>
-    getQuantile(sortedPixels, quantile),
+    getQuantile(image, textBox, quantile),
   );
   return lightest - median > 2 * (median - darkest);
 }
@@ -41,7 +33,7 @@ function flattenLighting(image, { top, bottom }) {
       top,
       bottom,
     };
-    return getQuantile(getSortedPixels(image, box), PAPER_QUANTILE);
+    return getQuantile(image, box, PAPER_QUANTILE);
   });
   const gains = range(image.width).map((x) => {
     const [before, after] = paperLevels.slice(Math.floor(x / step));
@@ -59,8 +51,11 @@ export function normalizeContrast(image, textBox) {
     ? { ...image, pixels: image.pixels.map((pixel) => WHITE - pixel) }
     : image;
   const flatImage = flattenLighting(darkOnLight, textBox);
-  const ink = getQuantile(getSortedPixels(flatImage, textBox), INK_QUANTILE);
-  const gain = WHITE / ((WHITE - ink) * (1 - NOISE_FLOOR));
+  const ink = getQuantile(flatImage, textBox, INK_QUANTILE);
+  const wholeImage = { left: 0, right: image.width, top: 0, bottom: image.height };
+  const pattern = getQuantile(flatImage, wholeImage, PATTERN_QUANTILE);
+  const whitePoint = clamp((pattern - ink) / (WHITE - ink), ...WHITE_POINT_RANGE);
+  const gain = WHITE / ((WHITE - ink) * whitePoint);
   return {
     ...image,
     pixels: flatImage.pixels.map((pixel) => clamp((pixel - ink) * gain, 0, WHITE)),

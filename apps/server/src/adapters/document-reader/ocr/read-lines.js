@@ -31,7 +31,8 @@ const DIGIT_FRAMING = { marginX: 0.15, marginY: 0.15 };
 const MIN_UPRIGHT_LETTER_COUNT = 30;
 
 const isSureArabic = ({ text, confidence }) => confidence >= 0.8 && /^([ء-ي]{3,}|بن):?$/.test(text);
-const isSureLatin = ({ text, confidence }) => confidence >= 0.93 && /\w/.test(text);
+const isSureLatin = ({ text, confidence, characterConfidences }) =>
+  /\d/.test(text) ? Math.min(...characterConfidences) >= 0.85 : confidence >= 0.93;
 const isSureNumber = ({ text, confidence }) => confidence >= 0.5 && text.length >= 4;
 const joinWords = (words) => words.map(({ text }) => text).join(' ');
 

@@ -1,6 +1,5 @@
 import { minBy, range } from 'es-toolkit';
-import { sampleRegion } from './grey-image.js';
-import { WHITE } from './normalize-contrast.js';
+import { copyBox, sampleRegion, WHITE } from './grey-image.js';
 
 const RENDER_HEIGHT = 48;
 
@@ -24,19 +23,6 @@ export function findGapNear({ image, ink }, x) {
   return minBy(columns, (column) => getInkAmount(column) + Math.abs(column - x));
 }
 
-function eraseOutsideSpan(image, { left, right }) {
-  const pixels = new Uint8Array(image.pixels.length).fill(WHITE);
-  const firstColumn = Math.max(Math.floor(left) - 2, 0);
-  const lastColumn = Math.min(Math.ceil(right) + 2, image.width);
-  for (let rowStart = 0; rowStart < pixels.length; rowStart += image.width) {
-    pixels.set(
-      image.pixels.subarray(rowStart + firstColumn, rowStart + lastColumn),
-      rowStart + firstColumn,
-    );
-  }
-  return { ...image, pixels };
-}
-
 /**
  * Draws `span` of a LineCrop for a recogniser. Margins are fractions of the ink's height and
  * `stretch` scales the width. `locateWords` converts the result's `startX` and `endX` to a Span.
@@ -51,10 +37,14 @@ export function renderLine(crop, span, { marginX, marginY, stretch = 1 }) {
   const width = Math.ceil((RENDER_HEIGHT * stretch * region.width) / region.height);
   const convertX = (x) => region.x + (x / width - 0.5) * region.width;
   return {
-    image: sampleRegion(eraseOutsideSpan(crop.image, span), region, {
-      width,
-      height: RENDER_HEIGHT,
-    }),
+    image: sampleRegion(
+      copyBox(crop.image, { left: span.left - 2, right: span.right + 2 }),
+      region,
+      {
+        width,
+        height: RENDER_HEIGHT,
+      },
+    ),
     locateWords: (words) =>
       words.map(({ startX, endX, ...word }) => ({
         ...word,

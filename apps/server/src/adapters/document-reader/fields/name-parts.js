@@ -1,0 +1,71 @@
+import { meanBy, sortBy, uniq } from 'es-toolkit';
+import { NAME_PARTS } from '../vocabulary/person-names.js';
+import { DOUBTFUL } from './elect-value.js';
+import { createMatchKey, getDistance } from './fuzzy-text.js';
+import { getLatinSupport } from './transliteration.js';
+
+const KNOWN_PARTS = uniq(NAME_PARTS).map((text) => ({ text, key: createMatchKey(text) }));
+const KNOWN_LETTERS = new Set(KNOWN_PARTS.map(({ key }) => key.letters));
+
+// Costs are in units of edit distance.
+const MAX_CORRECTION_DISTANCE = 2;
+const LETTERS_PER_CORRECTION = 1.5;
+const MIN_DECISIVE_MARGIN = 0.4;
+const RESPELLING_COST = 0.05;
+
+export function isKnownPart({ text }) {
+  return KNOWN_LETTERS.has(createMatchKey(text).letters);
+}
+
+/** The more clearly a word was read, the less it takes to prefer it to a listed name. */
+function getUnknownPartCost(confidence) {
+  return Math.min(0.45 + 4 * Math.max(0.88 - confidence, 0), 2);
+}
+
+function getPartConfidence({ isKnown, distance, latinSupport }, margin, engineConfidence) {
+  const isConfirmed = latinSupport > 0;
+  if (!isKnown) return distance === 0 && isConfirmed && engineConfidence > 0.85 ? 0.75 : DOUBTFUL;
+  if (distance === 0 && (isConfirmed || engineConfidence > 0.7)) return 0.95;
+  return margin >= MIN_DECISIVE_MARGIN && distance <= 0.5 + latinSupport ? 0.8 : DOUBTFUL;
+}
+
+/** Chooses the name part that best explains the `observations`, the readings of one printed word. */
+export function resolveNamePart(observations, latinWords) {
+  const observedKeys = observations.map(({ text }) => createMatchKey(text));
+  const isNearObservation = ({ key }) =>
+    observedKeys.some(
+      (observedKey) =>
+        getDistance(observedKey, key) <=
+        Math.min(MAX_CORRECTION_DISTANCE, observedKey.letters.length / LETTERS_PER_CORRECTION),
+    );
+  const parts = [
+    ...KNOWN_PARTS.filter(isNearObservation).map((part) => ({
+      ...part,
+      isKnown: true,
+      baseCost: observations.some(({ text }) => text === part.text) ? 0 : RESPELLING_COST,
+    })),
+    ...observations
+      .filter((word) => !isKnownPart(word))
+      .map(({ text, confidence }) => ({
+        text,
+        key: createMatchKey(text),
+        isKnown: false,
+        baseCost: getUnknownPartCost(confidence),
+      })),
+  ];
+
+  const candidates = parts.map((part) => {
+    const distance = meanBy(observedKeys, (observedKey) => getDistance(observedKey, part.key));
+    const latinSupport = getLatinSupport(part.text, latinWords);
+    return { ...part, distance, latinSupport, cost: part.baseCost + distance - latinSupport };
+  });
+  const [best, ...others] = sortBy(candidates, ['cost']);
+  const runnerUp = others.find(({ key }) => key.letters !== best.key.letters);
+  const margin = (runnerUp?.cost ?? Infinity) - best.cost;
+  const engineConfidence = Math.max(...observations.map(({ confidence }) => confidence));
+  return {
+    text: best.text,
+    isKnown: best.isKnown,
+    confidence: getPartConfidence(best, margin, engineConfidence),
+  };
+}
