@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { createAdapters } from '../src/adapters/create-adapters.js';
+import { createBuiltInReader } from '../src/adapters/document-reader/built-in-reader.js';
 import { migrateDatabase } from '../src/common/database/migrate-database.js';
 import { OperatorError } from '../src/common/operator-error.js';
 import { createApp } from '../src/create-app.js';
@@ -14,7 +15,12 @@ import { createDatabaseIfMissing, DEFAULT_DATABASE_URL } from './local-database.
 import { APPLICANT_EMAIL, REVIEWER } from './seed/demo-people.js';
 import { seedDemoData } from './seed/seed-demo-data.js';
 import { startSmtpInbox } from './smtp-inbox.js';
-import { createSwitchableReader, failingReader, standInReader } from './stand-in-readers.js';
+import {
+  createLazyReader,
+  createSwitchableReader,
+  failingReader,
+  standInReader,
+} from './stand-in-readers.js';
 
 const { values: options } = parseArgs({
   options: {
@@ -26,7 +32,7 @@ const { values: options } = parseArgs({
 });
 
 const readers = {
-  'built-in': { ...failingReader, close() {} },
+  'built-in': createLazyReader(createBuiltInReader),
   'stand-in': standInReader,
   failing: failingReader,
 };

@@ -37,3 +37,15 @@ export function createSwitchableReader(initialReader) {
     },
   };
 }
+
+/** Creates its reader on first use, so that a run with a stand-in loads no OCR models. */
+export function createLazyReader(createReader) {
+  let reader;
+  return {
+    readDocument(request) {
+      reader ??= createReader();
+      return reader.readDocument(request);
+    },
+    close: () => reader?.close(),
+  };
+}

@@ -14,7 +14,10 @@ import * as tokens from './common/injection-tokens.js';
 export async function createApp(settings, adapters) {
   const database = createDatabase(settings, adapters.logger);
   const keyring = new Keyring(settings.encryptionKeys);
-  await registerKeys(database, keyring);
+  await registerKeys(database, keyring).catch(async (error) => {
+    await database.destroy();
+    throw error;
+  });
 
   const commonModule = CommonModule.forRoot([
     [tokens.SETTINGS, settings],

@@ -3,15 +3,16 @@ import { migrateDatabase } from './common/database/migrate-database.js';
 import { createApp } from './create-app.js';
 import { explainListenFailure, runEntryPoint, stopOnSignals } from './process-lifecycle.js';
 import { readSettings } from './settings.js';
+import { createBuiltInReader } from './adapters/document-reader/built-in-reader.js';
+import { createVisionModelReader } from './adapters/vision-model/vision-model-reader.js';
 
 await runEntryPoint(async () => {
   const settings = readSettings(process.env);
   await migrateDatabase(settings.databaseUrl);
 
-  const reader = {
-    readDocument: () => Promise.reject(new Error('No reader is configured')),
-    close() {},
-  };
+  const reader = settings.visionModel
+    ? createVisionModelReader(settings.visionModel)
+    : createBuiltInReader();
   const app = await createApp(settings, { ...(await createAdapters(settings)), reader });
   stopOnSignals(async () => {
     await app.close();

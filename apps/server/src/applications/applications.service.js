@@ -1,10 +1,10 @@
 import { APPLICATION_STATUSES } from '@mizalla/rules/constants';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { pick } from 'es-toolkit/object';
 import { fetchPage } from '../common/database/pagination.js';
 import { ENCRYPTED_COLUMNS } from '../common/encryption/encrypted-columns.js';
 import { requireFound } from '../common/http/api-error.js';
 import { DATABASE, KEYRING } from '../common/injection-tokens.js';
-import { pickFields } from '../common/pick-fields.js';
 import { MEDIA_FILE_FIELDS, presentMediaFile } from '../media/media-file.js';
 
 const APPLICATION_FIELDS = [
@@ -85,7 +85,8 @@ export class ApplicationsService {
     const documents = await this.database('application_documents')
       .join('media_files', 'media_files.id', 'mediaFileId')
       .whereRaw('"applicationId" = any(?)', [applicationIds])
-      .select('applicationId', ...MEDIA_FILE_FIELDS);
+      .select('applicationId', ...MEDIA_FILE_FIELDS)
+      .orderBy('kind');
     const events = await this.database('status_events')
       .whereRaw('"applicationId" = any(?)', [applicationIds])
       .orderBy('status');
@@ -103,7 +104,7 @@ export class ApplicationsService {
   #presentApplication(row, documents, events) {
     const rejectionReason = this.keyring.decryptColumn(ENCRYPTED_COLUMNS.rejectionReason, row);
     return {
-      ...pickFields(row, APPLICATION_FIELDS),
+      ...pick(row, APPLICATION_FIELDS),
       applicant: this.keyring.decryptColumn(ENCRYPTED_COLUMNS.applicant, row),
       applicantData: this.keyring.decryptColumn(ENCRYPTED_COLUMNS.applicantData, row),
       rejectionReason,

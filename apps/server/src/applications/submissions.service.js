@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { getRiyadhDate } from '@mizalla/rules/dates';
 import { createApplicationSchema } from '@mizalla/rules/schemas';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { pick } from 'es-toolkit/object';
 import {
   createRequestHashes,
   findEarlierResult,
@@ -12,7 +13,6 @@ import { ENCRYPTED_COLUMNS } from '../common/encryption/encrypted-columns.js';
 import { ApiError } from '../common/http/api-error.js';
 import { parseInput } from '../common/http/parse-input.js';
 import { CLOCK, DATABASE, KEYRING } from '../common/injection-tokens.js';
-import { pickFields } from '../common/pick-fields.js';
 import { getReferencedFile } from '../media/media-file.js';
 import { VEHICLE_FACT_FIELDS } from '../vehicles/vehicle-queries.js';
 import { VehiclesService } from '../vehicles/vehicles.service.js';
@@ -122,7 +122,7 @@ export class SubmissionsService {
       vehicleId: vehicle.id,
       type,
       requestedStart,
-      vehicle: pickFields(vehicle, VEHICLE_FACT_FIELDS),
+      vehicle: pick(vehicle, VEHICLE_FACT_FIELDS),
       ...this.keyring.encryptColumn(ENCRYPTED_COLUMNS.applicant, id, profile),
       ...this.keyring.encryptColumn(ENCRYPTED_COLUMNS.applicantData, id, applicantData),
       consentAt: submittedAt,

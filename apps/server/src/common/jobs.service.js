@@ -1,5 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Logger, parseCronItems, run } from 'graphile-worker';
+import pg from 'pg';
+import { createConnectionOptions } from './database/connection.js';
 import { DATABASE, LOGGER, SETTINGS } from './injection-tokens.js';
 
 const CONCURRENT_JOB_COUNT = 6;
@@ -8,6 +10,17 @@ const SUPERVISION_INTERVAL_MS = 10_000;
 
 // Tasks have shorter timeouts or work in batches, so an older lock belongs to a dead worker.
 const MAX_LOCK_AGE_SECONDS = 60;
+
+// The worker's LISTEN connection is silent between jobs, and one job is added every minute.
+const WORKER_SOCKET_TIMEOUT_MS = 90_000;
+
+function createWorkerPool(databaseUrl, logger) {
+  const options = createConnectionOptions(databaseUrl, WORKER_SOCKET_TIMEOUT_MS);
+  const logError = (error) => logger.warn({ err: error }, 'job connection lost');
+  return new pg.Pool({ ...options, max: WORKER_POOL_SIZE })
+    .on('error', logError)
+    .on('connect', (client) => client.on('error', logError));
+}
 
 /** The job queue. A task runs at least once per job, and payloads hold only ids. */
 @Injectable()
@@ -21,8 +34,8 @@ export class JobsService {
 
   constructor(database, settings, logger) {
     this.database = database;
-    this.settings = settings;
     this.logger = logger;
+    this.workerPool = createWorkerPool(settings.databaseUrl, logger);
   }
 
   registerTask(taskName, runTask) {
@@ -78,6 +91,7 @@ export class JobsService {
     clearInterval(this.#supervisionTimer);
     await this.#supervision;
     await this.#runner?.stop();
+    await this.workerPool.end();
   }
 
   #addJob(transaction, taskName, payload, jobKey) {
@@ -101,9 +115,8 @@ export class JobsService {
 
   async #startRunner() {
     const runner = await run({
-      connectionString: this.settings.databaseUrl,
+      pgPool: this.workerPool,
       concurrency: CONCURRENT_JOB_COUNT,
-      maxPoolSize: WORKER_POOL_SIZE,
       noHandleSignals: true,
       taskList: this.#taskList,
       parsedCronItems: parseCronItems(this.#cronItems),

@@ -71,7 +71,7 @@ export class FileLinksService {
   }
 
   #isValidLink(mediaId, query) {
-    if (typeof query.signature !== 'string' || !/^[0-9a-f]{64}$/.test(query.signature)) {
+    if (!/^[0-9a-f]{64}$/.test(query.signature)) {
       return false;
     }
     const signature = Buffer.from(query.signature, 'hex');

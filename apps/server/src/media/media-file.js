@@ -1,5 +1,5 @@
+import { pick } from 'es-toolkit/object';
 import { createFieldError } from '../common/http/api-error.js';
-import { pickFields } from '../common/pick-fields.js';
 
 export const PDF_MIME_TYPE = 'application/pdf';
 export const JPEG_MIME_TYPE = 'image/jpeg';
@@ -22,7 +22,7 @@ export const MEDIA_FILE_FIELDS = [
 ];
 
 export function presentMediaFile(row) {
-  return pickFields(row, MEDIA_FILE_FIELDS);
+  return pick(row, MEDIA_FILE_FIELDS);
 }
 
 export function getFileName({ id, kind, mimeType }) {

@@ -1,15 +1,5 @@
 import { mediaLinkQuerySchema, mediaUploadSchema } from '@mizalla/rules/schemas';
-import {
-  Bind,
-  Controller,
-  Delete,
-  Dependencies,
-  Get,
-  HttpCode,
-  Post,
-  Query,
-  Req,
-} from '@nestjs/common';
+import { Bind, Controller, Delete, Dependencies, Get, HttpCode, Post, Req } from '@nestjs/common';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import { z } from 'zod';
 import { AllowAnyone, AllowUsers } from '../common/http/access.js';
@@ -24,6 +14,11 @@ import { UploadsService } from './uploads.service.js';
 const multipartSchema = mediaUploadSchema.safeExtend({
   file: z.string().meta({ format: 'binary' }),
 });
+
+// The values are compared as text, because the signature covers them as they were issued.
+const signedLinkQuerySchema = z
+  .object({ size: z.string(), page: z.string(), expires: z.string(), signature: z.string() })
+  .partial();
 
 @Controller()
 @Dependencies(UploadsService, FileLinksService, MediaService)
@@ -61,7 +56,7 @@ export class MediaController {
   @Get('files/:id')
   @AllowAnyone()
   @AllowEmbedding()
-  @Bind(PathId(), Query())
+  @Bind(PathId(), ValidQuery(signedLinkQuerySchema))
   async openLink(mediaId, query) {
     return createFileResponse(await this.fileLinks.openLink(mediaId, query));
   }

@@ -4,18 +4,15 @@ import { ApiProduces } from '@nestjs/swagger';
 import { AllowUsers } from '../common/http/access.js';
 import { createFileResponse } from '../common/http/file-response.js';
 import { Caller, PathId, ValidQuery } from '../common/http/parameters.js';
-import { RateLimitsService } from '../common/rate-limits.service.js';
-import { InsurersService } from '../insurers/insurers.service.js';
 import { PoliciesService } from './policies.service.js';
-import { renderPolicySummary } from './summary/render-policy-summary.js';
+import { PolicySummariesService } from './policy-summaries.service.js';
 
 @Controller('policies')
-@Dependencies(PoliciesService, InsurersService, RateLimitsService)
+@Dependencies(PoliciesService, PolicySummariesService)
 export class PoliciesController {
-  constructor(policies, insurers, rateLimits) {
+  constructor(policies, summaries) {
     this.policies = policies;
-    this.insurers = insurers;
-    this.rateLimits = rateLimits;
+    this.summaries = summaries;
   }
 
   @Get()
@@ -38,12 +35,6 @@ export class PoliciesController {
   @Bind(Caller(), PathId())
   async getSummary(caller, policyId) {
     const policy = await this.policies.getPolicy(caller.id, policyId);
-    await this.rateLimits.consumePoint('policySummary', caller.id);
-    const insurerLogo = policy.insurer.logoUrl && (await this.insurers.getLogo(policy.insurerId));
-    return createFileResponse({
-      bytes: await renderPolicySummary(policy, insurerLogo),
-      mimeType: 'application/pdf',
-      fileName: `mizalla-policy-${policy.applicationReference}.pdf`,
-    });
+    return createFileResponse(await this.summaries.createSummaryFile(policy));
   }
 }

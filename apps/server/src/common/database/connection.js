@@ -20,18 +20,18 @@ export function addDefaultRole(databaseUrl) {
 }
 
 // pg's query_timeout would return a connection to the pool with its transaction still open.
-function createSocketWithTimeout() {
+function createSocketWithTimeout(timeoutMs) {
   const socket = new Socket();
-  return socket.setTimeout(SOCKET_TIMEOUT_MS, () => socket.destroy());
+  return socket.setTimeout(timeoutMs, () => socket.destroy());
 }
 
-export function createConnectionOptions(databaseUrl) {
+export function createConnectionOptions(databaseUrl, socketTimeoutMs = SOCKET_TIMEOUT_MS) {
   return {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: SOCKET_TIMEOUT_MS,
-    stream: createSocketWithTimeout,
+    stream: () => createSocketWithTimeout(socketTimeoutMs),
   };
 }
 

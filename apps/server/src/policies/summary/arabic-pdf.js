@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { COLOURS } from '../../common/brand.js';
-import { splitIntoVisualRuns } from './bidi-runs.js';
+import { getParagraphDirection, splitIntoVisualRuns } from './bidi-runs.js';
 
 const LINE_HEIGHT_RATIO = 1.6;
 
@@ -36,14 +36,15 @@ export class ArabicPdf extends PDFDocument {
         Object.assign(line, { text: `${line.text} ${word}`, width: extendedWidth });
       } else lines.push({ text: word, width: wordWidth });
     }
-    return { lines, style, height: lines.length * style.size * LINE_HEIGHT_RATIO };
+    const height = lines.length * style.size * LINE_HEIGHT_RATIO;
+    return { lines, style, height, direction: getParagraphDirection(text) };
   }
 
   /** Draws a block from its right edge, and returns the y coordinate below it. */
-  drawBlock({ lines, style, height }, { right, top }) {
+  drawBlock({ lines, style, height, direction }, { right, top }) {
     lines.forEach((line, lineIndex) => {
       let x = right;
-      for (const run of splitIntoVisualRuns(line.text).reverse()) {
+      for (const run of splitIntoVisualRuns(line.text, direction).reverse()) {
         x -= this.#measureText(run, style);
         this.#applyStyle(style).fillColor(style.colour ?? COLOURS.ink);
         this.text(run, x, top + lineIndex * style.size * LINE_HEIGHT_RATIO, { ...RUN_OPTIONS });

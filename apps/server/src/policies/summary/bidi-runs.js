@@ -22,12 +22,17 @@ function prepareForShaping({ text, level }) {
   return [ARABIC_SCRIPT.test(text) ? mirroredText : reverseText(mirroredText)];
 }
 
+/** A text with no Arabic letter, such as a policy number, keeps its order on every wrapped line. */
+export function getParagraphDirection(text) {
+  return /[ء-ي]/.test(text) ? 'rtl' : 'ltr';
+}
+
 /**
- * Splits one line of a right-to-left paragraph into the strings to draw, from left to right. pdfkit
- * has no bidirectional layout and would print VINs, dates and amounts backwards.
+ * Splits one line of a paragraph into the strings to draw, from left to right. pdfkit has no
+ * bidirectional layout and would print VINs, dates and amounts backwards.
  */
-export function splitIntoVisualRuns(line) {
-  const embedding = bidi.getEmbeddingLevels(line, 'rtl');
+export function splitIntoVisualRuns(line, direction) {
+  const embedding = bidi.getEmbeddingLevels(line, direction);
   const runs = [];
   const runByIndex = line.split('').map((codeUnit, index) => {
     const level = embedding.levels[index];

@@ -51,7 +51,7 @@ class SummaryLayout {
       [
         [typeName, STYLES.brand],
         [insurerName, STYLES.heading],
-        [insurerContact, STYLES.caption],
+        [insurerContact, STYLES.body],
       ],
       right - PAGE.left - PADDING,
     );

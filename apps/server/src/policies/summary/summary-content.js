@@ -29,6 +29,7 @@ function buildCoverageContent(policy) {
 /** Returns every text of a policy's summary. A fact is a `[label, value]` pair. */
 export function buildSummaryContent(policy) {
   const { insurer, vehicle } = policy;
+  const supportPhone = isolateLeftToRight(localizeDigits(insurer.supportPhone));
   return {
     title: 'ملخص وثيقة التأمين',
     disclaimer: 'هذا ملخص وليس شهادة تأمين رسمية، والمرجع هو وثيقة شركة التأمين.',
@@ -36,9 +37,7 @@ export function buildSummaryContent(policy) {
       localizeDigits(`صفحة ${pageNumber} من ${pageCount}`),
     typeName: INSURANCE_TYPE_NAMES[policy.type],
     insurerName: localizeDigits(insurer.name),
-    insurerContact: [localizeDigits(insurer.supportPhone), insurer.supportEmail]
-      .map(isolateLeftToRight)
-      .join(' | '),
+    insurerContact: `خدمة العملاء: ${supportPhone} أو ${isolateLeftToRight(insurer.supportEmail)}`,
     factSections: [
       {
         heading: 'بيانات الوثيقة',
@@ -46,7 +45,7 @@ export function buildSummaryContent(policy) {
           ['المؤمَّن له', policy.holderName],
           ['تاريخ البدء', formatDate(policy.startDate)],
           ['تاريخ الانتهاء', formatDate(policy.endDate)],
-          ['رقم الوثيقة', isolateLeftToRight(policy.policyNumber)],
+          ['رقم الوثيقة', policy.policyNumber],
           ['قسط التأمين (شامل الضريبة)', formatMoney(policy.premiumSar)],
           ['مبلغ التحمل', policy.deductibleSar > 0 ? formatMoney(policy.deductibleSar) : 'لا يوجد'],
         ],
@@ -57,7 +56,7 @@ export function buildSummaryContent(policy) {
           ['الماركة والطراز', formatVehicleName(vehicle)],
           ['سنة الصنع', localizeDigits(vehicle.year)],
           ['اللوحة', formatPlate(vehicle)],
-          ['رقم الهيكل', isolateLeftToRight(vehicle.vin)],
+          ['رقم الهيكل', vehicle.vin],
           ['الرقم التسلسلي', localizeDigits(vehicle.sequenceNumber)],
           ['الاستخدام', USAGE_NAMES[vehicle.usage]],
         ],

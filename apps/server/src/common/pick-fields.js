@@ -1,3 +1,0 @@
-export function pickFields(source, fieldNames) {
-  return Object.fromEntries(fieldNames.map((name) => [name, source[name]]));
-}
