@@ -1,5 +1,5 @@
 import { isLowConfidence } from '@mizalla/rules/document-fields';
-import { partition } from 'es-toolkit';
+import { groupBy, mapValues, partition } from 'es-toolkit';
 import { z } from 'zod';
 import { recognizeLine } from '../../src/adapters/document-reader/arabic-digits/recognize-line.js';
 import {
@@ -43,17 +43,21 @@ function summarizeResults(results) {
 }
 
 function printTable(title, results) {
-  const familyRows = HELD_OUT_FAMILIES.map((family) => [
-    family,
-    summarizeResults(results.filter((result) => result.family === family)),
-  ]);
+  const resultsByFamily = groupBy(results, ({ family }) => family);
   console.log(title);
-  console.table({ ...Object.fromEntries(familyRows), all: summarizeResults(results) });
+  console.table({
+    ...mapValues(resultsByFamily, summarizeResults),
+    all: summarizeResults(results),
+  });
 }
 
 const options = parseCommandOptions({
   seed: z.coerce.number().int().default(1),
   'lines-per-family': z.coerce.number().int().positive().default(1000),
+  families: z
+    .string()
+    .transform((list) => list.split(','))
+    .default(HELD_OUT_FAMILIES),
   'weights-file': PATH_OPTION.optional(),
 });
 const parameters = readParameters(options['weights-file'] ?? WEIGHTS_URL);
@@ -62,7 +66,7 @@ const random = createRandom(options.seed);
 const digitResults = [];
 const letterResults = [];
 let totalDurationMs = 0;
-for (const family of HELD_OUT_FAMILIES) {
+for (const family of options.families) {
   const faces = registerFamily(family);
   for (let index = 0; index < options['lines-per-family']; index++) {
     const { line, runs } = await generateLineSample(random, [faces]);
