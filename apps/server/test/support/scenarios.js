@@ -1,4 +1,5 @@
 // Steps through the API that must succeed. Each returns the response body.
+import assert from 'node:assert/strict';
 import { DOCUMENT_KINDS } from '@mizalla/rules/constants';
 import { assertSuccess } from './api-client.js';
 import { APPLICANT_DATA, buildPolicyTerms, buildVehicle, JPEG_BYTES, TODAY } from './builders.js';
@@ -75,13 +76,19 @@ export async function grantReadingConsent(owner) {
   return assertSuccess(await owner.put('/me/reading-consent', { granted: true }));
 }
 
+export async function extractFields(owner, mediaId) {
+  const extraction = assertSuccess(await owner.post(`/media/${mediaId}/extract`));
+  assert.equal(extraction.error, null);
+  return extraction;
+}
+
 /** Gives `owner` a row in every table that holds a user's data. */
 export async function populateAccount(owner, reviewer) {
   const vehicle = await createVehicle(owner);
   const photo = await uploadPhoto(owner, vehicle.id);
   const documents = await uploadDocuments(owner);
   await grantReadingConsent(owner);
-  assertSuccess(await owner.post(`/media/${documents.license}/extract`));
+  await extractFields(owner, documents.license);
   assertSuccess(await owner.put('/me/push-token', { token: owner.user.id, platform: 'ios' }));
 
   const body = { vehicleId: vehicle.id, documents };
