@@ -41,6 +41,12 @@ export class ApiUser {
     return user;
   }
 
+  static async registerReviewer(server) {
+    const user = await ApiUser.register(server);
+    await server.grantReviewer((await user.sendRequest('GET', '/me')).id);
+    return user;
+  }
+
   getSpecimen(kind) {
     return getSpecimen(`${kind}-${this.specimenNumber}`);
   }

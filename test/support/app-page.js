@@ -70,6 +70,36 @@ export class AppPage {
     await fileChooser.setFiles(files);
   }
 
+  /** Returns the path of the downloaded file. */
+  async downloadFile(buttonName) {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download'),
+      this.pressButton(buttonName),
+    ]);
+    return download.path();
+  }
+
+  readStoredKeys() {
+    return this.page.evaluate(() => Object.keys(localStorage));
+  }
+
+  countCachedImages() {
+    return this.page.evaluate(
+      async () => (await (await caches.open('mizalla-thumbnails')).keys()).length,
+    );
+  }
+
+  /** Waits until the lists and the app's own files are stored, so that it can restart offline. */
+  async waitUntilCached() {
+    const expectedKeys = ['getVehicles', 'getApplications', 'getPolicies'].map(
+      (name) => `mizalla.v1.${name}`,
+    );
+    await expect.poll(() => this.readStoredKeys()).toEqual(expect.arrayContaining(expectedKeys));
+    await this.page.evaluate(async () => {
+      await navigator.serviceWorker.ready;
+    });
+  }
+
   async requestCode(email) {
     await this.fillFields({ 'البريد الإلكتروني': email });
     await this.pressButton('أرسل الرمز');

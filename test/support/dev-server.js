@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import pg from 'pg';
 import { createSandbox, REPOSITORY_DIRECTORY, stopProcess } from './processes.js';
 
 export function createInboxReader(inboxUrl) {
@@ -33,9 +34,17 @@ export async function startDevServer() {
     if (!response.ok) throw new Error(`PUT /${name} answered status=${response.status}`);
   }
 
+  async function grantReviewer(userId) {
+    const client = new pg.Client(env.DATABASE_URL);
+    await client.connect();
+    await client.query("update users set role = 'reviewer' where id = $1", [userId]);
+    await client.end();
+  }
+
   await startProcess();
   return {
     url,
+    grantReviewer,
     findMessages: createInboxReader(inboxUrl),
     setReaderMode: (mode) => setControl('reader', { mode }),
     setCurrentTime: (now) => setControl('clock', { now }),

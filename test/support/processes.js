@@ -22,6 +22,13 @@ export async function findFreePort() {
   return String(port);
 }
 
+/** Resolves to null when nothing listens at `url`. */
+export const fetchStatus = (url) =>
+  fetch(url).then(
+    ({ status }) => status,
+    () => null,
+  );
+
 export async function stopProcess(child, signal = 'SIGTERM') {
   if (child.exitCode !== null || child.signalCode !== null) return;
   child.kill(signal);

@@ -35,7 +35,7 @@ export default {
     labelWithCount: '%{label} (%{n})',
     listSeparator: ' و',
     offline: 'غير متصل',
-    offlineSince: 'غير متصل. آخر تحديث %{time}',
+    offlineSince: 'غير متصل. آخر تحديث %{date}، %{time}',
     needsConnection: 'تحتاج هذه الخطوة إلى اتصال بالإنترنت.',
     fixFields: 'صحّح الحقول المحددة بالأحمر للمتابعة.',
     unsavedTitle: 'تخرج دون حفظ؟',

@@ -49,7 +49,7 @@ export default {
     allComplete: 'البيانات مكتملة. افتح أي مستند إن أردت تعديله.',
     needsReview: 'راجعها',
     ready: 'جاهزة',
-    warningsTitle: 'قد يتوقف المراجع عند هذا',
+    warningsTitle: 'انتبه قبل الإرسال',
     warningsNote: 'صحّح ما يلزم، أو أرسل الطلب كما هو.',
 
     sendTitle: 'نظرة أخيرة قبل الإرسال',

@@ -42,7 +42,6 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Search from 'lucide-react-native/icons/search';
-import Send from 'lucide-react-native/icons/send';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import ShieldPlus from 'lucide-react-native/icons/shield-plus';
@@ -100,7 +99,6 @@ export const ICONS = {
   rotate: RotateCw,
   scan: ScanSearch,
   search: Search,
-  send: Send,
   shield: ShieldCheck,
   shieldAdd: ShieldPlus,
   shieldOff: ShieldOff,
@@ -115,3 +113,5 @@ export const ICONS = {
   zoomIn: ZoomIn,
   zoomOut: ZoomOut,
 };
+
+export const MIRRORED_ICON_NAMES = ['backspace', 'signOut'];

@@ -1,5 +1,6 @@
 import { createNavigatorFactory, TabRouter, useNavigationBuilder } from '@react-navigation/native';
 import { useEffect } from 'react';
+import FadeIn from '../components/layout/FadeIn';
 import Screen from '../components/layout/Screen';
 import WizardHeader from '../components/wizard/WizardHeader';
 import { useDraft } from '../hooks/wizard/useDraft';
@@ -41,7 +42,9 @@ const StepNavigator = ({ onStepChange, ...navigatorProps }) => {
   );
   return (
     <NavigationContent>
-      <Screen header={header}>{descriptors[key].render()}</Screen>
+      <Screen header={header}>
+        <FadeIn key={key}>{descriptors[key].render()}</FadeIn>
+      </Screen>
     </NavigationContent>
   );
 };

@@ -1,7 +1,7 @@
 import { formatVehicleName, localizeDigits } from '@mizalla/rules/formatting';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { getText } from '../../content';
-import { SPACING } from '../../design-system/tokens';
+import { SIZES, SPACING } from '../../design-system/tokens';
 import { formatDay } from '../../utils/timestamps';
 import AppText from '../base/AppText/AppText';
 import Card from '../base/Card/Card';
@@ -15,14 +15,19 @@ import StatusTag from './StatusTag';
 
 const ApplicationCard = ({ application, photoId, onPress }) => {
   const { vehicle, type, status, rejectionReason, reference, submittedAt } = application;
+  const isNarrow = useWindowDimensions().width < SIZES.regularPhoneMinWidth;
   return (
     <Card onPress={onPress} style={styles.card}>
       <Row isWrapping gap="xs">
-        <VehiclePicture colour={vehicle.colour} photoId={photoId} />
+        <VehiclePicture
+          size={isNarrow ? 'compact' : 'thumbnail'}
+          colour={vehicle.colour}
+          photoId={photoId}
+        />
         <TitleBlock
           title={formatVehicleName(vehicle)}
           caption={getText(`insuranceTypes.${type}`)}
-          minWidth={90}
+          minWidth={84}
         />
         <StatusTag status={status} />
       </Row>

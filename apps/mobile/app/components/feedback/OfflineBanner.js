@@ -1,8 +1,9 @@
+import { formatTime } from '@mizalla/rules/formatting';
 import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { getText } from '../../content';
 import { SPACING } from '../../design-system/tokens';
-import { formatDateTime } from '../../utils/timestamps';
+import { formatDay } from '../../utils/timestamps';
 import { ConnectionContext } from '../contexts';
 import Banner from './Banner';
 
@@ -10,7 +11,10 @@ const OfflineBanner = () => {
   const { isOffline, lastSyncedAt } = useContext(ConnectionContext);
   if (!isOffline) return null;
   const text = lastSyncedAt
-    ? getText('common.offlineSince', { time: formatDateTime(lastSyncedAt) })
+    ? getText('common.offlineSince', {
+        date: formatDay(lastSyncedAt),
+        time: formatTime(lastSyncedAt),
+      })
     : getText('common.offline');
   return <Banner tone="neutral" icon="offline" text={text} style={styles.banner} />;
 };

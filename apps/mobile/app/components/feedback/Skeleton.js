@@ -1,14 +1,14 @@
 import { useEffect, useState } from 'react';
-import { Animated, Platform, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { getText } from '../../content';
-import { COLORS, RADII, SPACING } from '../../design-system/tokens';
+import { COLORS, MOTION, RADII, SPACING } from '../../design-system/tokens';
 import Card from '../base/Card/Card';
 import Column from '../base/Column/Column';
 import Row from '../base/Row/Row';
 
 const PULSE_TIMING = {
   duration: 700,
-  useNativeDriver: Platform.OS !== 'web',
+  useNativeDriver: MOTION.useNativeDriver,
   isInteraction: false,
 };
 

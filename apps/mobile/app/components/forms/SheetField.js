@@ -10,6 +10,7 @@ import FieldFrame, { getFieldBoxStyle } from './FieldFrame';
 
 /** A field whose value is chosen in a sheet. `renderPicker` receives the selection callback. */
 const SheetField = ({
+  ref,
   label,
   displayValue,
   picture,
@@ -34,6 +35,7 @@ const SheetField = ({
   return (
     <FieldFrame label={label} {...frameProps}>
       <Touchable
+        ref={ref}
         aria-label={`${label}: ${text}`}
         onPress={openSheet}
         style={getFieldBoxStyle(frameProps)}

@@ -1,5 +1,5 @@
 import { useId, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { COLORS, SIZES, SPACING, TYPOGRAPHY } from '../../design-system/tokens';
 import AppText from '../base/AppText/AppText';
 import Icon from '../base/Icon/Icon';
@@ -71,6 +71,8 @@ export const inputStyles = StyleSheet.create({
     color: COLORS.ink,
     fontFamily: TYPOGRAPHY.value.fontFamily,
     fontSize: TYPOGRAPHY.value.fontSize,
+    // Without it the dots under ي are clipped. iOS does not clip, and misplaces a line that has one.
+    lineHeight: Platform.select({ ios: undefined, default: TYPOGRAPHY.value.lineHeight }),
     // Unlike Text, TextInput does not mirror textAlign on any platform.
     textAlign: 'right',
     // The surrounding box draws the focus indicator.

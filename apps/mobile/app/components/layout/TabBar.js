@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: SIZES.contentMaxWidth },
   tab: { flex: 1, minHeight: 60, alignItems: 'center', paddingTop: SPACING.xs },
-  icon: { paddingHorizontal: SPACING.sm },
+  icon: { paddingHorizontal: SPACING.md },
 });
 
 export default TabBar;

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getText } from '../../content';
 import { COLORS, SPACING } from '../../design-system/tokens';
 import AppText from '../base/AppText/AppText';
@@ -23,8 +23,10 @@ const ImagePane = ({ source, cachedSource, label, onSwipe, onOpenFullSize }) => 
       style={StyleSheet.absoluteFill}
     />
   );
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   return (
-    <>
+    <View style={[styles.pane, isLandscape && styles.landscapePane]}>
       <Column isFlexible>
         <ZoomableView
           scale={scale}
@@ -48,7 +50,7 @@ const ImagePane = ({ source, cachedSource, label, onSwipe, onOpenFullSize }) => 
           />
         </ZoomableView>
       </Column>
-      <Row gap="xs" style={styles.controls}>
+      <Row gap="xs" style={[styles.controls, isLandscape && styles.landscapeControls]}>
         <IconButton
           variant="dark"
           icon="zoomIn"
@@ -78,7 +80,7 @@ const ImagePane = ({ source, cachedSource, label, onSwipe, onOpenFullSize }) => 
           />
         )}
       </Row>
-    </>
+    </View>
   );
 };
 
@@ -116,6 +118,9 @@ const ImageViewer = ({ index, count, onIndexChange, style, ...paneProps }) => {
 
 const styles = StyleSheet.create({
   viewer: { flexGrow: 1, overflow: 'hidden', backgroundColor: COLORS.viewer },
+  pane: { flex: 1 },
+  landscapePane: { flexDirection: 'row' },
+  landscapeControls: { flexDirection: 'column', justifyContent: 'flex-end', rowGap: SPACING.xs },
   image: { flex: 1, margin: SPACING.xs },
   controls: { justifyContent: 'center', padding: SPACING.xs },
 });

@@ -27,7 +27,6 @@ const CoverageSection = ({ policy }) => {
 
   return (
     <Section title={getText('policies.coverageTitle')} note={getText('fields.limitSar')}>
-      {rows.some((row) => !row.sharesSumInsured) && <ListCard>{renderRows(false)}</ListCard>}
       {sharedSumInsuredSar && (
         <ListCard>
           <View style={styles.sumInsured}>
@@ -42,6 +41,7 @@ const CoverageSection = ({ policy }) => {
           {renderRows(true)}
         </ListCard>
       )}
+      {rows.some((row) => !row.sharesSumInsured) && <ListCard>{renderRows(false)}</ListCard>}
     </Section>
   );
 };

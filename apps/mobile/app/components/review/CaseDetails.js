@@ -1,7 +1,7 @@
 import { DOCUMENT_KINDS } from '@mizalla/rules/constants';
 import { isolateLeftToRight } from '@mizalla/rules/formatting';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getText } from '../../content';
 import { RADII } from '../../design-system/tokens';
 import { formatVehicleTitle } from '../../utils/labels';
@@ -10,7 +10,6 @@ import StatusTag from '../applications/StatusTag';
 import SubmittedFacts from '../applications/SubmittedFacts';
 import WarningList from '../applications/WarningList';
 import AppText from '../base/AppText/AppText';
-import Column from '../base/Column/Column';
 import Plate from '../base/Plate/Plate';
 import Row from '../base/Row/Row';
 import Tag from '../base/Tag/Tag';
@@ -22,25 +21,25 @@ import ComparisonTable, { listComparisonRows } from './ComparisonTable';
 const CaseHeading = ({
   application: { applicant, status, reference, type, vehicle, submittedAt },
 }) => (
-  <Row align="flex-start">
-    <Column isFlexible>
+  <View>
+    <Row>
       <Row isWrapping gap="xs" style={styles.title}>
         <AppText role="heading" aria-level={2} variant="section">
           {applicant.fullName}
         </AppText>
         <StatusTag status={status} />
       </Row>
-      <AppText variant="caption" color="muted">
-        {getText('review.caseCaption', {
-          reference: isolateLeftToRight(reference),
-          type: getText(`insuranceTypes.${type}`),
-          vehicle: formatVehicleTitle(vehicle),
-          date: formatDay(submittedAt),
-        })}
-      </AppText>
-    </Column>
-    <Plate vehicle={vehicle} />
-  </Row>
+      <Plate vehicle={vehicle} />
+    </Row>
+    <AppText variant="caption" color="muted">
+      {getText('review.caseCaption', {
+        reference: isolateLeftToRight(reference),
+        type: getText(`insuranceTypes.${type}`),
+        vehicle: formatVehicleTitle(vehicle),
+        date: formatDay(submittedAt),
+      })}
+    </AppText>
+  </View>
 );
 
 const CaseDetails = ({ application, warnings, onOpenDocument, onCopy }) => {
@@ -93,7 +92,7 @@ const CaseDetails = ({ application, warnings, onOpenDocument, onCopy }) => {
 };
 
 const styles = StyleSheet.create({
-  title: { rowGap: 0 },
+  title: { flex: 1, rowGap: 0 },
   viewer: { flexGrow: 0, height: 340, borderRadius: RADII.card },
 });
 

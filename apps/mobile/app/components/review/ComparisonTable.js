@@ -27,7 +27,8 @@ export function listComparisonRows(application, kind) {
         isCorrected: extracted !== '' && extracted !== confirmed,
       };
     })
-    .filter(({ extracted, confirmed }) => extracted || confirmed);
+    .filter(({ extracted, confirmed }) => extracted || confirmed)
+    .sort((first, second) => Number(second.isCorrected) - Number(first.isCorrected));
 }
 
 const ComparedValue = ({ text, otherText, isCorrected, ...textProps }) => {

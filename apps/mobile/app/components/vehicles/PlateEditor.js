@@ -38,9 +38,7 @@ const LetterPad = ({ letters, onChange }) => (
       onPress={() => onChange(letters.slice(0, -1))}
       style={[styles.key, styles.deleteKey]}
     >
-      <View style={styles.mirrored}>
-        <Icon name="backspace" />
-      </View>
+      <Icon name="backspace" />
     </Touchable>
   </View>
 );
@@ -89,7 +87,6 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.paper,
   },
   deleteKey: { backgroundColor: COLORS.tonal },
-  mirrored: { transform: [{ scaleX: -1 }] },
 });
 
 export default PlateEditor;

@@ -7,11 +7,13 @@ import Column from '../base/Column/Column';
 import RemoteImage from '../base/RemoteImage/RemoteImage';
 
 const FRAMES = {
+  compact: { width: 48, height: 44, borderRadius: RADII.thumbnail },
   thumbnail: { width: 72, height: 52, borderRadius: RADII.thumbnail },
   card: { height: 160, borderRadius: RADII.card, paddingTop: SPACING.lg },
   hero: { flex: 1, paddingTop: SPACING.xxl },
 };
 const CAR_SIZES = {
+  compact: { width: 44, height: 16 },
   thumbnail: { width: 64, height: 24 },
   card: { width: '84%', height: 98 },
   hero: { width: '86%', height: 112 },

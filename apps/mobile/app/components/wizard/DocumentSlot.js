@@ -38,7 +38,7 @@ const SlotContent = ({ document, onChangeField, onRetryReading }) => {
   }
   return (
     <>
-      <FactGrid facts={listReadFacts(fields)} />
+      <FactGrid isTwoColumn facts={listReadFacts(fields)} />
       {pendingFieldCount > 0 && (
         <IconLine icon="scan" color="warning" text={getText('wizard.checkNextStep')} />
       )}

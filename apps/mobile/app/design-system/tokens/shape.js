@@ -7,6 +7,7 @@ export const SIZES = {
   field: 48,
   button: 52,
   listRow: 56,
+  regularPhoneMinWidth: 360,
   contentMaxWidth: 560,
   deskMinWidth: 1100,
 };

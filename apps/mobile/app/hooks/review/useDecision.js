@@ -7,7 +7,7 @@ import { api } from '../../store/api';
 import { formatFieldValue, formatFieldValues } from '../../utils/fieldValues';
 import { useConfirmation } from '../useConfirmation';
 import { useSchemaForm } from '../useSchemaForm';
-import { useIsOffline, useUser } from '../useStoreValues';
+import { useUser } from '../useStoreValues';
 import { useToast } from '../useToast';
 
 function buildAcceptanceDefaults({ type, vehicle }) {
@@ -68,7 +68,7 @@ export function useDecision(application, onFinished) {
       error: insurersQuery.error,
       reload: insurersQuery.refetch,
     },
-    isOffline: useIsOffline(),
+
     submitDecision: form.handleSubmit((body) => confirmation.askConfirmation(body)),
   };
 }

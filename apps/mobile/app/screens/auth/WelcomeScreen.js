@@ -21,8 +21,8 @@ const WelcomeScreen = ({ navigation }) => (
           <WelcomeArtwork />
         </View>
       </View>
-      <View>
-        <AppText role="heading" variant="display" align="center">
+      <View style={styles.texts}>
+        <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3} align="center">
           {getText('welcome.headline')}
         </AppText>
         <AppText color="muted" align="center">
@@ -54,6 +54,7 @@ const WelcomeScreen = ({ navigation }) => (
 const styles = StyleSheet.create({
   content: { paddingTop: SPACING.lg },
   artwork: { flexGrow: 1, minHeight: 96 },
+  texts: { marginBottom: SPACING.sm },
   privacyLink: { marginBottom: -SPACING.md, marginTop: SPACING.xxs },
 });
 

@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import AppText from '../AppText/AppText';
 
 /** A title over a muted caption. In a wrapping row, it pushes siblings down below `minWidth`. */
 const TitleBlock = ({ title, caption, variant = 'strong', color, minWidth = 0 }) => (
-  <View style={[styles.block, { flexBasis: minWidth }]}>
+  <View style={[styles.block, { flexBasis: minWidth * PixelRatio.getFontScale() }]}>
     <AppText variant={variant} color={color}>
       {title}
     </AppText>
