@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import { HEADINGS, LABELS } from '../vocabulary/labels.js';
 import { findPhrases, indexPhrases } from './find-phrases.js';
-import { isArabic } from './fuzzy-text.js';
+import { createMatchKey, isArabic } from './fuzzy-text.js';
 import { isWithin } from './words.js';
 
 const CAPTION_PHRASES = indexPhrases(
@@ -10,9 +10,15 @@ const CAPTION_PHRASES = indexPhrases(
   ),
 );
 
+const CAPTION_LETTERS = new Set(CAPTION_PHRASES.map(({ key }) => key.letters));
+
 const STRONG_MATCH_SCORE = 7;
 const MIN_SHORT_MATCH_CONFIDENCE = 0.6;
 const CLEAR_WORD_CONFIDENCE = 0.88;
+
+export function isExactCaption(text) {
+  return CAPTION_LETTERS.has(createMatchKey(text).letters);
+}
 
 /** A short label resembles many values and name parts (المالك, المالكي), so it needs more support. */
 function isCredible(match, words) {

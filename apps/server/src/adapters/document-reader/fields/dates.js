@@ -5,6 +5,7 @@ import { DOUBTFUL, electValue } from './elect-value.js';
 import { getNumbers } from './numbers.js';
 
 const DAYS_PER_YEAR = 365.25;
+const DATE_DIGIT_COUNT = 8;
 const DATE_LABELS = ['birthDate', 'expiryDate', 'otherDate'];
 
 // In years from today. No other date on a card falls in the `distinctive` range.
@@ -16,6 +17,14 @@ const DATE_RANGES = {
 const VIN_YEAR_INDEX = 9;
 const VIN_YEAR_CODES = 'ABCDEFGHJKLMNPRSTVWXY123456789';
 
+/** Returns a date's digits if it has all eight, so that a missed or misread slash does no harm. */
+function removeSeparators(text) {
+  const match =
+    /^(\d{4})[\D1](\d\d)[\D1](\d\d)$/.exec(text) ?? /^(\d\d)[\D1](\d\d)[\D1](\d{4})$/.exec(text);
+  const digits = match?.slice(1).join('') ?? text.replace(/\D/g, '');
+  return digits.length === DATE_DIGIT_COUNT ? digits : undefined;
+}
+
 /** Extracts `fieldName`, which is 'birthDate' or 'expiryDate', from dates in either calendar. */
 export function extractDate({ cells }, fieldName, today) {
   const { plausible, distinctive } = DATE_RANGES[fieldName];
@@ -25,7 +34,7 @@ export function extractDate({ cells }, fieldName, today) {
   };
   const getCeiling = ({ value, label, text }) => {
     // A one-digit day or month may be a two-digit one with a digit missed.
-    if (text.length < 'yyyy/mm/dd'.length) return DOUBTFUL;
+    if (!removeSeparators(text)) return DOUBTFUL;
     if (label === fieldName) return 1;
     return isInRange(value, distinctive) ? 0.8 : 0.2;
   };
@@ -35,7 +44,10 @@ export function extractDate({ cells }, fieldName, today) {
     .filter(
       ({ text, label }) => /\D/.test(text) && (label === fieldName || !DATE_LABELS.includes(label)),
     )
-    .map((number) => ({ ...number, value: parseDate(number.text).value }))
+    .map((number) => ({
+      ...number,
+      value: parseDate(removeSeparators(number.text) ?? number.text).value,
+    }))
     .filter(({ value }) => value && isInRange(value, plausible))
     .map((date) => ({ ...date, ceiling: getCeiling(date) }));
   return electValue(votes);

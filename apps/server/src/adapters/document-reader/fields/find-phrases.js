@@ -18,16 +18,17 @@ export function indexPhrases(phrases) {
 }
 
 /** Returns the approximate occurrences of `phrases` in `words`, longest and closest first. */
-export function findPhrases(words, phrases) {
+export function findPhrases(words, phrases, extraDistance = 0) {
   const matches = [];
   for (const run of getWordRuns(words, MAX_PHRASE_WORDS)) {
     const span = joinWords(run);
     const key = createMatchKey(span.text);
     for (const phrase of phrases) {
       const letterCount = phrase.key.letters.length;
-      if (Math.abs(key.letters.length - letterCount) > phrase.maxDistance) continue;
+      const maxDistance = phrase.maxDistance + extraDistance;
+      if (Math.abs(key.letters.length - letterCount) > maxDistance) continue;
       const distance = getDistance(key, phrase.key);
-      if (distance > phrase.maxDistance) continue;
+      if (distance > maxDistance) continue;
       matches.push({ ...span, words: run, phrase, distance, score: letterCount - 2.5 * distance });
     }
   }

@@ -11,15 +11,22 @@ const KNOWN_LETTERS = new Set(KNOWN_PARTS.map(({ key }) => key.letters));
 const MAX_CORRECTION_DISTANCE = 2;
 const LETTERS_PER_CORRECTION = 1.5;
 const MIN_DECISIVE_MARGIN = 0.4;
+const MISSING_LETTER_DISCOUNT = 0.35;
 const RESPELLING_COST = 0.05;
 
 export function isKnownPart({ text }) {
   return KNOWN_LETTERS.has(createMatchKey(text).letters);
 }
 
+/** Tesseract drops the letters of ligatures (محمود to ممود) far more often than it invents any. */
+function getMisreadingCost(observedKey, key) {
+  const missingLetterCount = Math.max(key.letters.length - observedKey.letters.length, 0);
+  return getDistance(observedKey, key) - MISSING_LETTER_DISCOUNT * missingLetterCount;
+}
+
 /** The more clearly a word was read, the less it takes to prefer it to a listed name. */
 function getUnknownPartCost(confidence) {
-  return Math.min(0.45 + 4 * Math.max(0.88 - confidence, 0), 2);
+  return Math.min(0.45 + 5 * Math.max(0.9 - confidence, 0), 2);
 }
 
 function getPartConfidence({ isKnown, distance, latinSupport }, margin, engineConfidence) {
@@ -55,7 +62,9 @@ export function resolveNamePart(observations, latinWords) {
   ];
 
   const candidates = parts.map((part) => {
-    const distance = meanBy(observedKeys, (observedKey) => getDistance(observedKey, part.key));
+    const distance = meanBy(observedKeys, (observedKey) =>
+      getMisreadingCost(observedKey, part.key),
+    );
     const latinSupport = getLatinSupport(part.text, latinWords);
     return { ...part, distance, latinSupport, cost: part.baseCost + distance - latinSupport };
   });

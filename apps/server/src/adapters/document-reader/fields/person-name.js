@@ -12,8 +12,16 @@ const MIN_NAME_SCORE = 1.5;
 const MAX_READING_DISTANCE = 2.5;
 const MIN_USUAL_PART_COUNT = 3;
 
+/** Removes a label that was too badly read to be recognised as one. */
+function dropUnreadLabel(words) {
+  const colonIndex = words.slice(0, -2).findLastIndex(({ hasColon }) => hasColon);
+  if (colonIndex >= 0) return words.slice(colonIndex + 1);
+  return words[0]?.text === 'اسم' ? words.slice(2) : words;
+}
+
 function getNameReadings({ arabicReadings }) {
   return arabicReadings
+    .map(dropUnreadLabel)
     .map((words) => words.filter(({ text }) => /^[ء-ي]{2,}$/.test(text)))
     .filter((words) => words.length > 0);
 }

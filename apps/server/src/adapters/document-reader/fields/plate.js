@@ -1,92 +1,99 @@
 import { convertLatinPlateLetters, parsePlateLetters } from '@mizalla/rules/plate';
+import { maxBy, sortBy, uniq } from 'es-toolkit';
 import { electValue } from './elect-value.js';
 import { isSameRow } from './layout.js';
 import { getNumbers } from './numbers.js';
 import { getGap, getWordRuns, isWithin, joinWords } from './words.js';
-import { maxBy } from 'es-toolkit';
 
-const LATIN_ROW_PATTERNS = [
-  /^(?<number>[1-9]\d{0,3})(?<letters>[A-Z]{3})$/i,
-  /^(?<letters>[A-Z]{3})(?<number>[1-9]\d{0,3})$/i,
+const NUMBER_PATTERN = /^[1-9]\d{0,3}$/;
+const LATIN_PLATE_PATTERNS = [
+  /^(?<number>[1-9]\d{0,3})(?<letters>[A-Z]{3})$/,
+  /^(?<letters>[A-Z]{3})(?<number>[1-9]\d{0,3})$/,
 ];
-const MAX_LATIN_ROW_WORDS = 7;
+const LETTER_COUNT = 3;
 const MIN_LATIN_CONFIDENCE = 0.4;
 const MAX_PART_GAP = 3;
+// A plate has no check digit and no fixed length, so a missed or invented digit goes unnoticed.
+const READING_RELIABILITY = 0.95;
+const SINGLE_DIGIT_RELIABILITY = 0.6;
 // Tesseract is trained on joined words and often misreads isolated letters.
-const ARABIC_READING_CONFIDENCE = 0.25;
+const TESSERACT_LETTERS_CONFIDENCE = 0.2;
+const UNLABELLED_CEILING = 0.85;
 
-function readLatinRow({ latinWords }) {
-  const rows = getWordRuns(latinWords, MAX_LATIN_ROW_WORDS)
-    .map((words) => joinWords(words, ''))
-    .flatMap((row) =>
-      LATIN_ROW_PATTERNS.map((pattern) => ({ ...row, ...pattern.exec(row.text)?.groups })),
+/** Groups cells that follow each other on a row, since a plate's parts are widely spaced. */
+function groupIntoRows(cells) {
+  const rows = [];
+  for (const cell of sortBy(cells, ['left'])) {
+    const isAdjacent = (other) =>
+      isSameRow(cell, other, 0.5) && getGap(cell, other) < MAX_PART_GAP * cell.height;
+    const row = rows.find((candidate) => isAdjacent(candidate.at(-1)));
+    if (row) row.push(cell);
+    else rows.push([cell]);
+  }
+  return rows;
+}
+
+function findLatinPlate(row) {
+  const words = row
+    .flatMap(({ latinWords }) => latinWords)
+    .filter(({ text }) => !/^[a-z]$/.test(text));
+  const plates = getWordRuns(words)
+    .map((run) => joinWords(run, ''))
+    .flatMap((run) =>
+      LATIN_PLATE_PATTERNS.map((pattern) => ({ ...run, ...pattern.exec(run.text)?.groups })),
     )
-    .filter(
-      ({ letters, confidence }) =>
-        letters && convertLatinPlateLetters(letters) && confidence > MIN_LATIN_CONFIDENCE,
-    );
-  return maxBy(rows, ({ text, confidence }) => text.length * Math.sqrt(confidence));
+    .filter(({ letters, confidence }) => letters && confidence > MIN_LATIN_CONFIDENCE)
+    .map((plate) => ({ ...plate, letters: convertLatinPlateLetters(plate.letters) }))
+    .filter(({ letters }) => letters);
+  return maxBy(plates, ({ text, confidence }) => text.length * Math.sqrt(confidence));
 }
 
-function getCellVotes(cell) {
-  const latinRow = readLatinRow(cell);
-  const isOutsideLatinRow = (word) => !latinRow || !isWithin(word, latinRow);
-  const letterRuns = cell.letterRuns.filter(
-    (run) => run.text.length === 3 && isOutsideLatinRow(run),
-  );
-  const letterVotes = letterRuns.map(({ text, confidence }) => ({
-    value: [...text].reverse().join(''),
-    confidence: confidence * 0.9,
-  }));
-  const numberVotes = [];
-
-  if (latinRow) {
-    const { letters, number, confidence } = latinRow;
-    letterVotes.push({ value: convertLatinPlateLetters(letters), confidence });
-    numberVotes.push({ value: number, confidence: confidence * 0.97 });
-  }
-  if (cell.label === 'plate' || letterRuns.length > 0) {
-    const numbers = getNumbers(cell).filter(
-      (number) => /^[1-9]\d{0,3}$/.test(number.text) && isOutsideLatinRow(number),
-    );
-    numberVotes.push(
-      ...numbers.map(({ text, confidence }) => ({
-        value: text,
-        confidence: confidence * (text.length > 1 ? 1 : 0.6),
-      })),
-    );
-  }
-  if (cell.label === 'plate') {
-    const values = cell.arabicReadings
-      .map((words) =>
-        parsePlateLetters(
-          joinWords(words.filter(({ text }) => /^\D{1,3}$/.test(text)).slice(0, 3)).text,
-        ),
-      )
-      .filter(({ value, warning }) => value && !warning)
-      .map(({ value }) => value);
-    letterVotes.push(
-      ...[...new Set(values)].map((value) => ({ value, confidence: ARABIC_READING_CONFIDENCE })),
-    );
-  }
-  const addCeiling = (vote) => ({ ...vote, ceiling: cell.label === 'plate' ? 1 : 0.85 });
-  return { letterVotes: letterVotes.map(addCeiling), numberVotes: numberVotes.map(addCeiling) };
+function getTesseractLetterVotes(row) {
+  const values = row
+    .flatMap(({ arabicReadings }) => arabicReadings)
+    .map((words) => words.filter(({ text }) => /^\D{1,3}$/.test(text)).slice(0, LETTER_COUNT))
+    .map((words) => parsePlateLetters(joinWords(words).text))
+    .filter(({ value, warning }) => value && !warning)
+    .map(({ value }) => value);
+  return uniq(values).map((value) => ({ value, confidence: TESSERACT_LETTERS_CONFIDENCE }));
 }
 
-/** Extracts the plate from its Latin and Arabic rows, which confirm each other. */
+function getRowVotes(row) {
+  const isLabelled = row.some(({ label }) => label);
+  const latinPlate = findLatinPlate(row);
+  const isOutsideLatinPlate = (word) => !latinPlate || !isWithin(word, latinPlate);
+
+  const letterVotes = row
+    .flatMap(({ letterRuns }) => letterRuns)
+    .filter((run) => run.text.length === LETTER_COUNT && isOutsideLatinPlate(run))
+    .map(({ text, confidence }) => ({ value: [...text].reverse().join(''), confidence }));
+  const numberVotes = (isLabelled || letterVotes.length > 0 ? row : [])
+    .flatMap(getNumbers)
+    .filter((number) => NUMBER_PATTERN.test(number.text) && isOutsideLatinPlate(number))
+    .map(({ text, confidence }) => ({
+      value: text,
+      confidence: confidence * (text.length > 1 ? 1 : SINGLE_DIGIT_RELIABILITY),
+    }));
+  if (isLabelled) letterVotes.push(...getTesseractLetterVotes(row));
+  if (latinPlate) {
+    letterVotes.push({ value: latinPlate.letters, confidence: latinPlate.confidence });
+    numberVotes.push({ value: latinPlate.number, confidence: latinPlate.confidence });
+  }
+
+  const weighVote = ({ value, confidence }) => ({
+    value,
+    confidence: confidence * READING_RELIABILITY,
+    ceiling: isLabelled ? 1 : UNLABELLED_CEILING,
+  });
+  return { letterVotes: letterVotes.map(weighVote), numberVotes: numberVotes.map(weighVote) };
+}
+
+/** Extracts the plate from its Latin and Arabic forms, which confirm each other. */
 export function extractPlate({ cells }) {
-  const labelledCells = cells.filter(({ label }) => label === 'plate');
-  const continuesPlate = (cell) =>
-    labelledCells.some(
-      (other) => isSameRow(cell, other) && getGap(cell, other) < MAX_PART_GAP * cell.height,
-    );
-  const otherCells = cells
-    .filter(({ label }) => !label)
-    .map((cell) => (continuesPlate(cell) ? { ...cell, label: 'plate' } : cell));
-
-  const votes = [...labelledCells, ...otherCells].map(getCellVotes);
+  const candidateCells = cells.filter(({ label }) => !label || label === 'plate');
+  const rowVotes = groupIntoRows(candidateCells).map(getRowVotes);
   return {
-    plateLetters: electValue(votes.flatMap(({ letterVotes }) => letterVotes)),
-    plateNumber: electValue(votes.flatMap(({ numberVotes }) => numberVotes)),
+    plateLetters: electValue(rowVotes.flatMap(({ letterVotes }) => letterVotes)),
+    plateNumber: electValue(rowVotes.flatMap(({ numberVotes }) => numberVotes)),
   };
 }

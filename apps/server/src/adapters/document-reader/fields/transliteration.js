@@ -34,7 +34,13 @@ export function getLatinSupport(part, latinWords) {
   const latinParts = latinWords.map(getLatinConsonants);
   const spellings = part.endsWith('ة') ? [consonants, `${consonants}h`] : [consonants];
   if (latinParts.some((latinPart) => spellings.includes(latinPart))) return WHOLE_WORD_SUPPORT;
-  const isContained = consonants.length > 1 && latinParts.join('').includes(consonants);
+  const isContained =
+    consonants.length > 1 &&
+    latinParts.some((latinPart) =>
+      latinPart.length > consonants.length + 1
+        ? latinPart.includes(consonants)
+        : latinPart.startsWith(consonants),
+    );
   return isContained ? PARTIAL_SUPPORT : 0;
 }
 

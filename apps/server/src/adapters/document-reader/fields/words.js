@@ -43,6 +43,10 @@ export function splitLatinWord({ text, characterConfidences, left, right }) {
 /** Removes punctuation and vowel marks from an Arabic reading. */
 export function cleanArabicWords(words) {
   return words
-    .map((word) => ({ ...word, text: word.text.replace(/[^ء-غف-ي\d]/g, '') }))
+    .map((word) => ({
+      ...word,
+      text: word.text.replace(/[^ء-غف-ي\d]/g, ''),
+      hasColon: word.text.includes(':'),
+    }))
     .filter(({ text }) => text !== '');
 }

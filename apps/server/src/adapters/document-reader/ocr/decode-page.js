@@ -1,7 +1,7 @@
 import { openImage } from '../../../common/imaging/open-image.js';
 import { renderPdfPage } from '../../../common/imaging/pdf-renderer.js';
 
-const LONG_SIDE_PIXELS = 2400;
+const LONG_SIDE_PIXELS = 2000;
 // A scanned card may fill only a quarter of the page's length.
 const PDF_LONG_SIDE_PIXELS = 3200;
 

@@ -21,6 +21,10 @@ function interpolatePixel({ pixels, width, height }, x, y) {
   return top + (bottom - top) * (clampedY - row);
 }
 
+function getNearestPixel({ pixels, width, height }, x, y) {
+  return pixels[Math.floor(clamp(y, 0, height - 1)) * width + Math.floor(clamp(x, 0, width - 1))];
+}
+
 /** Resamples `region` of `image` to an upright image of `width` by `height` pixels. */
 export function sampleRegion(image, region, { width, height }) {
   const pixels = new Uint8Array(width * height);
@@ -40,7 +44,7 @@ export function sampleRegion(image, region, { width, height }) {
           const offsetX = (column * sampleCount + subColumn + 0.5) * stepX - region.width / 2;
           const x = region.x + offsetX * cos - offsetY * sin;
           const y = region.y + offsetX * sin + offsetY * cos;
-          sum += interpolatePixel(image, x, y);
+          sum += sampleCount > 1 ? getNearestPixel(image, x, y) : interpolatePixel(image, x, y);
         }
       }
       pixels[row * width + column] = sum / sampleCount ** 2;

@@ -1,4 +1,4 @@
-import { maxBy, sumBy, takeWhile } from 'es-toolkit';
+import { sumBy, takeWhile } from 'es-toolkit';
 import { recognizeDigitsAndPlateLetters } from '../arabic-digits/recognize-digits.js';
 import { createArabicRecognizer } from './arabic-recognizer.js';
 import { cropLines, flipCrop } from './crop-lines.js';
@@ -34,7 +34,7 @@ const isSureArabic = ({ text, confidence }) => confidence >= 0.8 && /^([ء-ي]{3
 const isSureLatin = ({ text, confidence, characterConfidences }) =>
   /\d/.test(text) ? Math.min(...characterConfidences) >= 0.85 : confidence >= 0.93;
 const isSureNumber = ({ text, confidence }) => confidence >= 0.5 && text.length >= 4;
-const joinWords = (words) => words.map(({ text }) => text).join(' ');
+const getText = (words) => words.map(({ text }) => text).join('');
 
 function hasRoomForText(crop, { left, right }) {
   return right - left > 0.6 * crop.ink.height;
@@ -52,54 +52,71 @@ function readDigits(crop, span) {
   return { digitRuns: locateWords(digitRuns), letterRuns: locateWords(letterRuns) };
 }
 
-function countSureLetters(drafts) {
-  const sureWords = drafts.flatMap(({ firstReading }) => firstReading).filter(isSureArabic);
-  return sumBy(sureWords, ({ text }) => text.length);
+/** Counts clearly read letters, stopping as soon as they prove the page upright. */
+async function countSureLetters(drafts) {
+  let letterCount = 0;
+  for (const { pendingReading } of drafts) {
+    letterCount += sumBy((await pendingReading).filter(isSureArabic), ({ text }) => text.length);
+    if (letterCount >= MIN_UPRIGHT_LETTER_COUNT) break;
+  }
+  return letterCount;
 }
 
-/** Reads every crop as Arabic, and again upside down if that yields little. */
-async function readUprightDrafts({ recognizeArabic }, crops) {
-  const readDraft = async (crop) => ({
+/** Queues a first Arabic reading of every crop, and of the flipped crops if that yields little. */
+async function startUprightDrafts({ recognizeArabic }, crops) {
+  const startDraft = (crop) => ({
     crop,
-    firstReading: await readSpan(recognizeArabic, crop, getInkSpan(crop), ARABIC_FRAMINGS[0]),
+    pendingReading: readSpan(recognizeArabic, crop, getInkSpan(crop), ARABIC_FRAMINGS[0]),
   });
-  const drafts = await Promise.all(crops.map(readDraft));
-  if (countSureLetters(drafts) >= MIN_UPRIGHT_LETTER_COUNT) return drafts;
-  const flippedDrafts = await Promise.all(crops.map(flipCrop).map(readDraft));
-  return maxBy([drafts, flippedDrafts], countSureLetters);
+  const drafts = crops.map(startDraft);
+  const letterCount = await countSureLetters(drafts);
+  if (letterCount >= MIN_UPRIGHT_LETTER_COUNT) return drafts;
+  const flippedDrafts = crops.map(flipCrop).map(startDraft);
+  return (await countSureLetters(flippedDrafts)) > letterCount ? flippedDrafts : drafts;
 }
 
 async function rereadArabic({ recognizeArabic }, { crop, firstReading }, span) {
   if (!hasRoomForText(crop, span)) return [];
   const readings = [firstReading.filter(({ left, right }) => (left + right) / 2 > span.left)];
   readings.push(await readSpan(recognizeArabic, crop, span, ARABIC_FRAMINGS[1]));
-  if (joinWords(readings[0]) !== joinWords(readings[1])) {
+  const [firstLetters, secondLetters] = readings.map((words) =>
+    getText(words).replace(/[^ء-ي]/g, ''),
+  );
+  if (firstLetters !== secondLetters) {
     readings.push(await readSpan(recognizeArabic, crop, span, ARABIC_FRAMINGS[2]));
   }
   return readings;
 }
 
 /** Arabic words start at a line's right; each recogniser gets what the others leave unexplained. */
-async function completeDraft(engines, draft) {
-  const { crop, firstReading } = draft;
+async function completeDraft(engines, { crop, pendingReading }) {
+  const firstReading = await pendingReading;
   const { left, right } = getInkSpan(crop);
 
-  const lastArabicWord = takeWhile(firstReading, isSureArabic).at(-1);
+  const isKnownText = engines.isKnownText(getText(firstReading));
+  const arabicWords = isKnownText
+    ? firstReading.filter(({ text }) => /[ء-ي]/.test(text))
+    : takeWhile(firstReading, isSureArabic);
+  const lastArabicWord = arabicWords.at(-1);
   const otherSpan = {
     left,
     right: lastArabicWord ? findGapNear(crop, lastArabicWord.left) : right,
   };
+  if (isKnownText && !hasRoomForText(crop, otherSpan)) {
+    return { arabicReadings: [firstReading], latinWords: [], digitRuns: [], letterRuns: [] };
+  }
+
   const latinWords = await readSpan(engines.recognizeLatin, crop, otherSpan, LATIN_FRAMING);
 
   const sureLatinWords = takeWhile(latinWords, isSureLatin);
-  const latinEnd = joinWords(sureLatinWords).length >= 2 ? sureLatinWords.at(-1).right : left;
+  const latinEnd = getText(sureLatinWords).length >= 2 ? sureLatinWords.at(-1).right : left;
   const { digitRuns, letterRuns } = hasRoomForText(crop, { ...otherSpan, left: latinEnd })
     ? readDigits(crop, otherSpan)
     : { digitRuns: [], letterRuns: [] };
 
   const otherEnd = Math.max(latinEnd, ...digitRuns.filter(isSureNumber).map((run) => run.right));
   const arabicSpan = { left: otherEnd > left ? findGapNear(crop, otherEnd) : left, right };
-  const arabicReadings = await rereadArabic(engines, draft, arabicSpan);
+  const arabicReadings = await rereadArabic(engines, { crop, firstReading }, arabicSpan);
   return { arabicReadings, latinWords, digitRuns, letterRuns };
 }
 
@@ -117,18 +134,21 @@ function placeOnPage(crop, { arabicReadings, latinWords, digitRuns, letterRuns }
   };
 }
 
-/** Loads the OCR models and returns a function from a GreyImage to its Lines. */
-export async function createLineReader() {
+/**
+ * Loads the OCR models and returns a function from a GreyImage to its Lines. A line whose first
+ * reading satisfies `isKnownText` is not read again.
+ */
+export async function createLineReader({ isKnownText }) {
   const [recognizeArabic, detectText, recognizeLatin] = await Promise.all([
     createArabicRecognizer(),
     createTextDetector(),
     createLatinRecognizer(),
   ]);
-  const engines = { recognizeArabic, recognizeLatin };
+  const engines = { recognizeArabic, recognizeLatin, isKnownText };
 
   return async function readLines(page) {
     const crops = cropLines(page, await findLines(page, detectText));
-    const drafts = await readUprightDrafts(engines, crops);
+    const drafts = await startUprightDrafts(engines, crops);
     return Promise.all(
       drafts.map(async (draft) => placeOnPage(draft.crop, await completeDraft(engines, draft))),
     );
