@@ -1,5 +1,5 @@
 import { addDefaultRole } from '../src/common/database/connection.js';
-import { openSetupConnection } from '../src/common/database/migrate-database.js';
+import { openSetupConnection } from '../src/common/database/prepare-database.js';
 import { OperatorError } from '../src/common/operator-error.js';
 
 export const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/mizalla_dev';

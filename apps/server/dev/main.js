@@ -3,7 +3,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { createAdapters } from '../src/adapters/create-adapters.js';
 import { createBuiltInReader } from '../src/adapters/document-reader/built-in-reader.js';
-import { migrateDatabase } from '../src/common/database/migrate-database.js';
+import { prepareDatabase } from '../src/common/database/prepare-database.js';
 import { OperatorError } from '../src/common/operator-error.js';
 import { createApp } from '../src/create-app.js';
 import { RenewalRemindersService } from '../src/policies/renewal-reminders.service.js';
@@ -71,7 +71,7 @@ await runEntryPoint(async () => {
   const inbox = await startSmtpInbox();
   const settings = readDevelopmentSettings(inbox.url);
   await createDatabaseIfMissing(settings.databaseUrl);
-  await migrateDatabase(settings.databaseUrl);
+  await prepareDatabase(settings);
 
   const clock = createAdjustableClock();
   const reader = createSwitchableReader(standInReader);

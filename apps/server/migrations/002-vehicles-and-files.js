@@ -41,7 +41,7 @@ export function up(knex) {
       "uploadedAt" timestamptz(3) not null
     );
     create index on media_files ("ownerId");
-    create index on media_files ("vehicleId") where "vehicleId" is not null;
+    create index on media_files ("vehicleId", "uploadedAt", id) where "vehicleId" is not null;
     create index media_files_unattached on media_files ("uploadedAt")
       where not "isSubmitted" and ("vehicleId" is null or kind in ('license', 'identity'));
     create unique index media_files_one_registration on media_files ("vehicleId")

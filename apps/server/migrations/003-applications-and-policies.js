@@ -90,7 +90,7 @@ export function up(knex) {
       constraint policies_number_per_insurer unique ("insurerId", "policyNumber")
     );
     create index on policies ("ownerId");
-    create index on policies ("vehicleId", "endDate");
+    create index on policies ("vehicleId", "endDate") include (id, type, "startDate");
     create index on policies ("endDate");
 
     create table notifications (

@@ -3,7 +3,6 @@ import { NestFactory } from '@nestjs/core';
 import { AppModule } from './app.module.js';
 import { CommonModule } from './common/common.module.js';
 import { createDatabase } from './common/database/connection.js';
-import { registerKeys } from './common/encryption/key-registry.js';
 import { Keyring } from './common/encryption/keyring.js';
 import { ApiErrorFilter } from './common/http/api-error.filter.js';
 import { createHttpAdapter } from './common/http/create-http-adapter.js';
@@ -12,17 +11,10 @@ import * as tokens from './common/injection-tokens.js';
 
 /** Returns the Nest app, not yet started. The adapters are described in injection-tokens.js. */
 export async function createApp(settings, adapters) {
-  const database = createDatabase(settings, adapters.logger);
-  const keyring = new Keyring(settings.encryptionKeys);
-  await registerKeys(database, keyring).catch(async (error) => {
-    await database.destroy();
-    throw error;
-  });
-
   const commonModule = CommonModule.forRoot([
     [tokens.SETTINGS, settings],
-    [tokens.DATABASE, database],
-    [tokens.KEYRING, keyring],
+    [tokens.DATABASE, createDatabase(settings, adapters.logger)],
+    [tokens.KEYRING, new Keyring(settings.encryptionKeys)],
     [tokens.LOGGER, adapters.logger],
     [tokens.CLOCK, adapters.clock],
     [tokens.MAILER, adapters.mailer],

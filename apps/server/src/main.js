@@ -1,5 +1,5 @@
 import { createAdapters } from './adapters/create-adapters.js';
-import { migrateDatabase } from './common/database/migrate-database.js';
+import { prepareDatabase } from './common/database/prepare-database.js';
 import { createApp } from './create-app.js';
 import { explainListenFailure, runEntryPoint, stopOnSignals } from './process-lifecycle.js';
 import { readSettings } from './settings.js';
@@ -8,7 +8,7 @@ import { createVisionModelReader } from './adapters/vision-model/vision-model-re
 
 await runEntryPoint(async () => {
   const settings = readSettings(process.env);
-  await migrateDatabase(settings.databaseUrl);
+  await prepareDatabase(settings);
 
   const reader = settings.visionModel
     ? createVisionModelReader(settings.visionModel)

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { SESSION_LIFETIME_MS } from '../src/auth/sessions.service.js';
+import { SESSION_LIFETIME_MS, SessionsService } from '../src/auth/sessions.service.js';
 import { ACCESS_RULE } from '../src/common/http/access.js';
 import { UsersController } from '../src/users/users.controller.js';
 import { ApiClient, assertError, assertFieldError } from './support/api-client.js';
@@ -87,6 +87,23 @@ test('an unknown token is refused', async () => {
     await new ApiClient(server.url, { token: 'unknown' }).get('/me'),
     401,
     'unauthenticated',
+  );
+});
+
+test('parallel requests each get the caller of their own token', async () => {
+  const clients = [
+    owner,
+    new ApiClient(server.url, { token: 'unknown' }),
+    reviewer,
+    otherUser,
+    owner,
+  ];
+  const callers = await Promise.all(
+    clients.map(({ token }) => server.app.get(SessionsService).findCaller(token)),
+  );
+  assert.deepEqual(
+    callers.map((caller) => caller?.id),
+    clients.map(({ user }) => user?.id),
   );
 });
 

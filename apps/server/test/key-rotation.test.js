@@ -80,9 +80,19 @@ test('a rotation that is killed halfway loses nothing and resumes', async (testC
   await assertReadableWith(NEW_KEY);
 });
 
+test('the old key cannot be dropped if an instance wrote with it after the rotation', async (testContext) => {
+  const { environment, startRotation } = await prepareRotation(testContext);
+  await startRotation();
+  await environment.users.findOrCreateUser('late@example.com');
+  await assert.rejects(
+    startServer(environment, { ENCRYPTION_KEYS: NEW_KEY }),
+    /original key "first"/,
+  );
+});
+
 test('the server refuses a different secret under a known key id', async (testContext) => {
   const environment = await createEnvironment(testContext);
-  await startServer(environment);
+  await (await startServer(environment)).createUser();
   await assert.rejects(
     startServer(environment, { ENCRYPTION_KEYS: generateKey('first') }),
     /original key "first"/,

@@ -3,10 +3,11 @@ import { test } from 'node:test';
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 import { buildCoverageTemplate } from '@mizalla/rules/coverage';
 import { COVERAGE_ADD_ONS } from '@mizalla/rules/coverage-catalogue';
-import { splitIntoVisualRuns } from '../src/policies/summary/bidi-runs.js';
+import { prepareLogo } from '../src/insurers/insurer-records.js';
+import { getParagraphDirection, splitIntoVisualRuns } from '../src/policies/summary/bidi-runs.js';
 import { buildSummaryContent } from '../src/policies/summary/summary-content.js';
 import { collectIds } from './support/api-client.js';
-import { buildProfile } from './support/builders.js';
+import { buildProfile, JPEG_BYTES } from './support/builders.js';
 import { issuePolicy } from './support/scenarios.js';
 import { setUpServer } from './support/test-server.js';
 
@@ -92,6 +93,16 @@ test('the summary of a comprehensive policy with every add-on is one page with t
   assert.ok(pages[0].includes(policy.vehicle.vin));
 });
 
+test("a summary shows the insurer's logo", async () => {
+  const { insurerId } = await server.createReviewer();
+  await server.environment
+    .database('insurers')
+    .where({ id: insurerId })
+    .update({ logo: await prepareLogo(JPEG_BYTES) });
+  const { id } = await issuePolicy(owner, reviewer, { terms: { insurerId } });
+  assert.ok((await owner.getBody(`/policies/${id}/summary`)).includes('/Subtype /Image'));
+});
+
 test('a summary of 30 long rows runs on to more pages and omits none', async () => {
   const markers = Array.from({ length: 30 }, (_, index) => `ROW${index}END`);
   const coverage = markers.map((marker) => ({ item: `${'Extra cover '.repeat(10)}${marker}` }));
@@ -127,6 +138,12 @@ test('Arabic-Indic digits are reversed in advance, because shaping reverses them
     '/',
     '٧٢٠٢',
     'في ',
+  ]);
+});
+
+test('the wrapped part of a policy number keeps its order', () => {
+  assert.deepEqual(splitIntoVisualRuns('7-TP-15', getParagraphDirection('KT-2027-TP-15')), [
+    '7-TP-15',
   ]);
 });
 

@@ -212,6 +212,11 @@ test('a PDF is returned unchanged', async () => {
   assert.deepEqual(await uploadAndDownload(bytes), bytes);
 });
 
+test('a PDF with blank lines before its header is opened', async () => {
+  const bytes = Buffer.concat([Buffer.from('\r\n'), await buildPdf()]);
+  assert.equal((await uploadFile(owner, { bytes })).pageCount, 1);
+});
+
 test('a PDF has a preview of each of its pages', async () => {
   const { id, pageCount } = await uploadFile(owner, {
     bytes: await buildPdf({ pageColours: ['red', 'blue'] }),

@@ -1,13 +1,19 @@
 import { hash, randomBytes } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
+import DataLoader from 'dataloader';
 import { CLOCK, DATABASE } from '../common/injection-tokens.js';
 
 export const SESSION_LIFETIME_MS = 90 * 24 * 60 * 60_000;
 
-const FIND_CALLER_SQL = `
-  select users.id, users.role, sessions.id as "sessionId"
-  from sessions join users on users.id = sessions."userId"
-  where sessions."tokenHash" = ? and sessions."expiresAt" > ?`;
+// The subquery hides the array's length, which would make PostgreSQL plan every execution again.
+const FIND_CALLERS_SQL = `
+  select (
+    select json_build_object('id', users.id, 'role', role, 'sessionId', sessions.id)
+    from sessions join users on users.id = "userId"
+    where "tokenHash" = token_hash and "expiresAt" > ?
+  ) as caller
+  from unnest((select ?::bytea[])) with ordinality as requested (token_hash, position)
+  order by position`;
 
 function hashToken(token) {
   return hash('sha256', token, 'buffer');
@@ -16,6 +22,12 @@ function hashToken(token) {
 @Injectable()
 @Dependencies(DATABASE, CLOCK)
 export class SessionsService {
+  // Requests that arrive in one turn of the event loop share one query.
+  #callerLoader = new DataLoader((tokens) => this.#findCallers(tokens), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
+
   constructor(database, clock) {
     this.database = database;
     this.clock = clock;
@@ -29,12 +41,9 @@ export class SessionsService {
     return token;
   }
 
-  /** Runs on every request, so it is a named (prepared) statement. The role is never cached. */
-  async findCaller(token) {
-    const { rows } = await this.database
-      .raw(FIND_CALLER_SQL, [hashToken(token), this.clock.getCurrentTime()])
-      .options({ name: 'find_caller' });
-    return rows[0];
+  /** Returns `{id, role, sessionId}` or null. The role is read for every request, never cached. */
+  findCaller(token) {
+    return this.#callerLoader.load(token);
   }
 
   findActiveSessions(sessionIds) {
@@ -66,5 +75,12 @@ export class SessionsService {
         .where({ id: sessionId })
         .update({ pushToken: token, pushPlatform: platform });
     });
+  }
+
+  async #findCallers(tokens) {
+    const { rows } = await this.database
+      .raw(FIND_CALLERS_SQL, [this.clock.getCurrentTime(), tokens.map(hashToken)])
+      .options({ name: 'find_callers' });
+    return rows.map((row) => row.caller);
   }
 }

@@ -22,6 +22,12 @@ function createWorkerPool(databaseUrl, logger) {
     .on('connect', (client) => client.on('error', logError));
 }
 
+/** Running jobs are skipped. */
+function deleteJobs(transaction, conditionSql, bindings = []) {
+  const jobIdsSql = `array(select id from graphile_worker.jobs where ${conditionSql})`;
+  return transaction.raw(`select graphile_worker.complete_jobs(${jobIdsSql})`, bindings);
+}
+
 /** The job queue. A task runs at least once per job, and payloads hold only ids. */
 @Injectable()
 @Dependencies(DATABASE, SETTINGS, LOGGER)
@@ -70,11 +76,12 @@ export class JobsService {
   }
 
   async deleteUserJobs(transaction, userId) {
-    await transaction.raw(
-      `select graphile_worker.complete_jobs(
-         array(select id from graphile_worker.jobs where starts_with(key, ?)))`,
-      [userId],
-    );
+    await deleteJobs(transaction, 'starts_with(key, ?)', [userId]);
+  }
+
+  /** Deletes the jobs that used their last attempt. Each failure is already in the log. */
+  async deleteExhaustedJobs() {
+    await deleteJobs(this.database, 'attempts >= max_attempts');
   }
 
   async onApplicationBootstrap() {

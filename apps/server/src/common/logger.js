@@ -13,7 +13,12 @@ export function describeError(error) {
   };
 }
 
-export function createLogger({ level, destination }) {
+// One write per line is a measurable share of a request. pino flushes the rest at exit.
+function createBufferedStdout() {
+  return pino.destination({ sync: false, minLength: 4096, periodicFlush: 100 });
+}
+
+export function createLogger({ level, destination = createBufferedStdout() }) {
   const serializers = {
     err: describeError,
     // The route pattern, because a URL can hold a search term or a link signature.

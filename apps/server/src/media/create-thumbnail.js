@@ -2,6 +2,9 @@ import sharp from 'sharp';
 
 const MAX_THUMBNAIL_BYTES = 39_000;
 
+// Gives part of the size saving of the `mozjpeg` option in a sixth of its time.
+const MOZJPEG_QUANTISATION_TABLE = 3;
+
 // Tried in order until one fits. The last one fits even if every pixel is noise.
 const ENCODINGS = [
   { sidePixels: 960, quality: 62 },
@@ -23,7 +26,7 @@ export async function createThumbnail(image) {
   let thumbnail;
   for (const { sidePixels, quality } of ENCODINGS) {
     thumbnail = await fitWithin(sharp(data, { raw: info }), sidePixels)
-      .jpeg({ quality, mozjpeg: true })
+      .jpeg({ quality, quantisationTable: MOZJPEG_QUANTISATION_TABLE })
       .toBuffer();
     if (thumbnail.length <= MAX_THUMBNAIL_BYTES) break;
   }

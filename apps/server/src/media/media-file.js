@@ -4,10 +4,12 @@ import { createFieldError } from '../common/http/api-error.js';
 export const PDF_MIME_TYPE = 'application/pdf';
 export const JPEG_MIME_TYPE = 'image/jpeg';
 
-export const FILE_TYPES = [
-  { mimeType: JPEG_MIME_TYPE, extension: 'jpg', signature: Buffer.from('ffd8ff', 'hex') },
-  { mimeType: 'image/png', extension: 'png', signature: Buffer.from('89504e470d0a1a0a', 'hex') },
-  { mimeType: PDF_MIME_TYPE, extension: 'pdf', signature: Buffer.from('%PDF-') },
+const SIGNATURE_BYTES = 64;
+const FILE_TYPES = [
+  { mimeType: JPEG_MIME_TYPE, extension: 'jpg', signature: /^\xff\xd8\xff/ },
+  { mimeType: 'image/png', extension: 'png', signature: /^\x89PNG\r\n/ },
+  // Some web portals emit a byte order mark or blank lines before the PDF header.
+  { mimeType: PDF_MIME_TYPE, extension: 'pdf', signature: /^(\xef\xbb\xbf)?\s*%PDF-/ },
 ];
 
 export const MEDIA_FILE_FIELDS = [
@@ -23,6 +25,11 @@ export const MEDIA_FILE_FIELDS = [
 
 export function presentMediaFile(row) {
   return pick(row, MEDIA_FILE_FIELDS);
+}
+
+export function detectMimeType(bytes) {
+  const header = bytes.toString('latin1', 0, SIGNATURE_BYTES);
+  return FILE_TYPES.find(({ signature }) => signature.test(header))?.mimeType;
 }
 
 export function getFileName({ id, kind, mimeType }) {

@@ -3,7 +3,7 @@ import { createFieldError } from '../common/http/api-error.js';
 import { openImage } from '../common/imaging/open-image.js';
 import { renderPdfPage } from '../common/imaging/pdf-renderer.js';
 import { createThumbnail, fitWithin } from './create-thumbnail.js';
-import { FILE_TYPES, JPEG_MIME_TYPE, PDF_MIME_TYPE } from './media-file.js';
+import { detectMimeType, JPEG_MIME_TYPE, PDF_MIME_TYPE } from './media-file.js';
 
 const PHOTO_ENCODING = { sidePixels: 2560, jpegOptions: { quality: 85 } };
 const DOCUMENT_ENCODING = {
@@ -43,9 +43,7 @@ export async function prepareFile({ kind, bytes }) {
   if (bytes.length === 0) throw createFieldError(400, 'file', 'file_empty');
 
   // Checked before decoding, because sharp also opens SVG and other formats.
-  const mimeType = FILE_TYPES.find(({ signature }) =>
-    signature.equals(bytes.subarray(0, signature.length)),
-  )?.mimeType;
+  const mimeType = detectMimeType(bytes);
   const isPhoto = kind === 'vehicle_photo';
   if (!mimeType || (isPhoto && mimeType === PDF_MIME_TYPE)) {
     throw createFieldError(

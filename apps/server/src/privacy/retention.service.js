@@ -26,6 +26,7 @@ export class RetentionService {
     await this.sessions.deleteExpiredSessions();
     await this.signInCodes.deleteExpiredCodes();
     await this.rateLimits.deleteExpiredCounts();
+    await this.jobs.deleteExhaustedJobs();
     return this.media.deleteAbandonedUploads();
   }
 }

@@ -1,6 +1,6 @@
 // The vehicle list is the most frequent request. PostgreSQL builds each Vehicle's JSON in one named
 // (prepared) statement, so the server neither parses rows nor serialises them again.
-import { buildPage, decodeCursor } from '../common/database/pagination.js';
+import { buildPage, decodeCursor, encodeCursor } from '../common/database/pagination.js';
 import { MEDIA_FILE_FIELDS } from '../media/media-file.js';
 
 export const VEHICLE_FACT_FIELDS = [
@@ -52,20 +52,23 @@ const VEHICLE_JSON_SQL = buildJsonObject(`
   ) as "openApplications"
   from (
     select
-      (array_agg(id order by "isCoverPhoto" desc, "uploadedAt", id)
-        filter (where kind = 'vehicle_photo'))[1] as "coverPhotoId",
-      coalesce(json_agg(file order by "uploadedAt", id)
-        filter (where kind = 'vehicle_photo'), '[]') as photos,
+      coalesce(
+        (array_agg(id) filter (where "isCoverPhoto"))[1],
+        (array_agg(id) filter (where kind = 'vehicle_photo'))[1]
+      ) as "coverPhotoId",
+      coalesce(json_agg(file) filter (where kind = 'vehicle_photo'), '[]') as photos,
       (array_agg(file) filter (where kind = 'registration'))[1] as registration
-    from media_files, lateral ${buildJsonObject(selectFields(MEDIA_FILE_FIELDS))} presented (file)
-    where "vehicleId" = vehicles.id
+    from (
+      select id, kind, "isCoverPhoto", ${buildJsonObject(selectFields(MEDIA_FILE_FIELDS))} as file
+      from media_files where "vehicleId" = vehicles.id order by "uploadedAt", id
+    ) oldest_first
   ) files`);
 
 const FIND_VEHICLE_SQL = `
   select ${VEHICLE_JSON_SQL} as vehicle from vehicles where "ownerId" = ? and id = ?`;
 
 const LIST_VEHICLES_SQL = `
-  select id, ${selectFields(['createdAt'])}, ${VEHICLE_JSON_SQL}::text as json
+  select ${VEHICLE_JSON_SQL}::text as json
   from (
     select * from vehicles where "ownerId" = ? and ("createdAt", id) < (?, ?)
     order by "createdAt" desc, id desc limit ?
@@ -85,6 +88,8 @@ export async function fetchVehiclePageJson(database, ownerId, { limit, cursor })
   const { rows } = await database
     .raw(LIST_VEHICLES_SQL, [ownerId, ...position, limit + 1])
     .options({ name: 'list_vehicles' });
-  const { items, nextCursor } = buildPage(rows, { limit, timeColumn: 'createdAt' });
+  const { items, nextCursor } = buildPage(rows, limit, (row) =>
+    encodeCursor(JSON.parse(row.json), 'createdAt'),
+  );
   return `{"items":[${items.map((row) => row.json).join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

@@ -104,10 +104,7 @@ test(`${APPLICATION_COUNT} submissions and decisions survive ${KILL_COUNT} kills
     await environment.createReviewer(cluster.instances[0]),
   );
   const workloadEndTime = Date.now();
-  await waitUntil(
-    async () => !(await database('graphile_worker.jobs').first('id')),
-    DELIVERY_TIMEOUT_MS,
-  );
+  await waitUntil(() => environment.isJobQueueIdle(), DELIVERY_TIMEOUT_MS);
   const drainSeconds = Math.round((Date.now() - workloadEndTime) / 1000);
   await assertStoredOnce(database, acknowledged);
 

@@ -109,13 +109,20 @@ export class TestEnvironment {
       .sort();
   }
 
-  /** Waits for an empty queue. Failed jobs are retried at once instead of after their back-off. */
+  async isJobQueueIdle() {
+    const job = await this.database('graphile_worker.jobs')
+      .whereRaw('attempts < max_attempts or locked_at is not null')
+      .first('id');
+    return !job;
+  }
+
+  /** Waits for an idle queue. Failed jobs are retried at once instead of after their back-off. */
   async drainJobs() {
     await waitUntil(async () => {
       await this.database.raw(`
         select graphile_worker.reschedule_jobs(
           array(select id from graphile_worker.jobs where run_at > now()), run_at => now())`);
-      return !(await this.database('graphile_worker.jobs').first('id'));
+      return this.isJobQueueIdle();
     });
   }
 

@@ -2,7 +2,7 @@ import { after, beforeEach, mock } from 'node:test';
 import { createAdjustableClock } from '../../dev/adjustable-clock.js';
 import { createSwitchableReader, standInReader } from '../../dev/stand-in-readers.js';
 import { createAdapters } from '../../src/adapters/create-adapters.js';
-import { migrateDatabase } from '../../src/common/database/migrate-database.js';
+import { prepareDatabase } from '../../src/common/database/prepare-database.js';
 import { DATABASE } from '../../src/common/injection-tokens.js';
 import { createLogger } from '../../src/common/logger.js';
 import { createApp } from '../../src/create-app.js';
@@ -29,7 +29,7 @@ async function countQueries(database, sendRequest) {
 /** Starts an instance in this process, with real adapters apart from the clock and the reader. */
 export async function startServer(environment, variables) {
   const settings = readSettings({ ...environment.variables, ...variables });
-  await migrateDatabase(settings.databaseUrl);
+  await prepareDatabase(settings);
 
   const logLines = [];
   const logger = createLogger({

@@ -9,6 +9,10 @@ const cursorSchema = z.object({
     .refine(([epochMs, id]) => /^\d{1,14}$/.test(epochMs) && idSchema.safeParse(id).success),
 });
 
+export function encodeCursor(row, timeColumn) {
+  return `${new Date(row[timeColumn]).getTime()}_${row.id}`;
+}
+
 /** Returns the `[time, id]` of the last row of the previous page. */
 export function decodeCursor(cursor) {
   const [epochMs, id] = parseInput(cursorSchema, { cursor }).cursor;
@@ -16,10 +20,8 @@ export function decodeCursor(cursor) {
 }
 
 /** `rows` holds up to `limit + 1` rows; the extra one shows that another page exists. */
-export function buildPage(rows, { limit, timeColumn }) {
-  if (rows.length <= limit) return { items: rows, nextCursor: null };
-  const lastRow = rows[limit - 1];
-  const nextCursor = `${new Date(lastRow[timeColumn]).getTime()}_${lastRow.id}`;
+export function buildPage(rows, limit, getCursor) {
+  const nextCursor = rows.length > limit ? getCursor(rows[limit - 1]) : null;
   return { items: rows.slice(0, limit), nextCursor };
 }
 
@@ -33,5 +35,5 @@ export async function fetchPage(query, { limit, cursor, timeColumn, direction = 
     .orderBy(timeColumn, direction)
     .orderBy('id', direction)
     .limit(limit + 1);
-  return buildPage(rows, { limit, timeColumn });
+  return buildPage(rows, limit, (row) => encodeCursor(row, timeColumn));
 }

@@ -1,6 +1,10 @@
 import { createHmac, createSecretKey, hkdfSync, timingSafeEqual } from 'node:crypto';
 import { decryptBytes, encryptBytes, KEY_BYTES } from './cipher.js';
 
+export function getKeyPrefix(keyId) {
+  return Buffer.from(`${keyId}:`);
+}
+
 function deriveKey(secret, purpose) {
   return Buffer.from(hkdfSync('sha256', secret, '', purpose, KEY_BYTES));
 }
@@ -15,7 +19,7 @@ export class Keyring {
   constructor(masterKeys) {
     this.keys = masterKeys.map(({ id, secret }) => ({
       id,
-      prefix: Buffer.from(`${id}:`),
+      prefix: getKeyPrefix(id),
       cipherKey: createSecretKey(deriveKey(secret, 'cipher')),
       hmacKey: createSecretKey(deriveKey(secret, 'hmac')),
       fingerprint: deriveKey(secret, 'fingerprint'),

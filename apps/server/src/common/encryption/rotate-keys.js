@@ -1,5 +1,4 @@
 import { ENCRYPTED_COLUMNS } from './encrypted-columns.js';
-import { unregisterOldKeys } from './key-registry.js';
 
 const BATCH_SIZE = 500;
 
@@ -35,6 +34,5 @@ export async function rotateKeys(database, keyring) {
   for (const encryptedColumn of Object.values(ENCRYPTED_COLUMNS)) {
     valueCount += await rotateColumn(database, keyring, encryptedColumn);
   }
-  await unregisterOldKeys(database, keyring);
   return valueCount;
 }

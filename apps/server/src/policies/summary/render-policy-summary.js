@@ -58,9 +58,14 @@ class SummaryLayout {
     const height = cell.height + PADDING;
     this.pdf.roundedRect(PAGE.left, this.#top, PAGE.width, height, 12).fill(COLOURS.brandTint);
     if (insurerLogo) {
-      this.pdf.image(insurerLogo, right + PADDING, this.#top + (height - LOGO_SIZE) / 2, {
-        width: LOGO_SIZE,
-      });
+      this.pdf.image(
+        Buffer.from(insurerLogo),
+        right + PADDING,
+        this.#top + (height - LOGO_SIZE) / 2,
+        {
+          width: LOGO_SIZE,
+        },
+      );
     }
     this.#drawCell(cell, { right, top: this.#top + PADDING / 2 });
     this.#top += height;

@@ -2,6 +2,8 @@ import { fileURLToPath } from 'node:url';
 import { runMigrations } from 'graphile-worker';
 import knex from 'knex';
 import pg from 'pg';
+import { registerKeys } from '../encryption/key-registry.js';
+import { Keyring } from '../encryption/keyring.js';
 import { OperatorError } from '../operator-error.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../../migrations', import.meta.url));
@@ -26,7 +28,8 @@ export async function openSetupConnection(databaseUrl) {
   return client;
 }
 
-export async function migrateDatabase(databaseUrl) {
+/** Migrates the schema and checks the encryption keys against the stored data. */
+export async function prepareDatabase({ databaseUrl, encryptionKeys }) {
   const lockClient = await openSetupConnection(databaseUrl);
   const database = knex({ client: 'pg', connection: { connectionString: databaseUrl } });
   try {
@@ -34,6 +37,7 @@ export async function migrateDatabase(databaseUrl) {
     await lockClient.query("select pg_advisory_lock(hashtext('migrations'))");
     await runMigrations({ connectionString: databaseUrl });
     await database.migrate.latest({ directory: MIGRATIONS_DIRECTORY });
+    await registerKeys(database, new Keyring(encryptionKeys));
   } finally {
     await Promise.all([database.destroy(), lockClient.end()]);
   }
