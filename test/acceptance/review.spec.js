@@ -104,6 +104,16 @@ test.describe('on the desk', () => {
     expect((await applicant.sendRequest('GET', '/policies')).items).toEqual([]);
   });
 
+  test('typed terms are kept while another case is looked at', async ({ desk, applicant }) => {
+    const otherApplication = await applicant.submitApplication({
+      vehicleId: application.vehicleId,
+    });
+    await desk.fillAcceptance();
+    await desk.openCase(otherApplication.reference);
+    await desk.openCase(application.reference);
+    await expect(desk.getField('قسط التأمين')).toHaveValue('٢٬٤٥٠');
+  });
+
   test('invalid amounts are refused on their fields', async ({ desk }) => {
     await desk.fillAcceptance({ 'قسط التأمين': '-5', 'مبلغ التحمل': '١٠٫٥' });
     await desk.pressButton('قبول الطلب وإصدار الوثيقة');

@@ -20,13 +20,9 @@ test('filter pills carry counts and filter the list', async ({ app, applicant, r
 
 test('scrolling a long list loads its next page', async ({ app, page, applicant, reviewer }) => {
   const oldest = await reviewer.rejectApplication(await applicant.submitApplication());
-  const documents = Object.fromEntries(
-    Object.entries(oldest.documents).map(([kind, { id }]) => [kind, id]),
-  );
+
   for (let index = 0; index < 21; index += 1) {
-    await reviewer.rejectApplication(
-      await applicant.sendRequest('POST', '/applications', { ...oldest, documents, consent: true }),
-    );
+    await reviewer.rejectApplication(await applicant.resubmitApplication(oldest));
   }
   await app.signIn(applicant.email);
   await app.openTab('طلباتي');

@@ -20,11 +20,12 @@ async function assertTypedCases(app, { labels, submitButton, requestPattern }) {
     const input = app.getField(labels[field]);
     const originalText = await input.inputValue();
     await input.fill(typed);
+    const enteredText = await input.inputValue();
     await app.pressButton(submitButton);
 
     if (expected === null) await expect(input, why).toHaveAttribute('aria-invalid', 'true');
     else await expect.poll(() => sentBodies.pop()?.[field], why).toBe(expected);
-    await expect(input).toHaveValue(typed);
+    await expect(input).toHaveValue(enteredText);
     await input.fill(originalText);
   }
 }

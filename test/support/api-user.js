@@ -102,6 +102,19 @@ export class ApiUser {
     });
   }
 
+  /** Submits with the documents and data of an earlier application. */
+  resubmitApplication(application, vehicleId = application.vehicleId) {
+    const documents = Object.fromEntries(
+      DOCUMENT_KINDS.map((kind) => [kind, application.documents[kind].id]),
+    );
+    return this.sendRequest('POST', '/applications', {
+      ...application,
+      vehicleId,
+      documents,
+      consent: true,
+    });
+  }
+
   async acceptApplication({ id, type, vehicle }, overrides) {
     const insurers = await this.sendRequest('GET', '/insurers');
     return this.sendRequest('POST', `/applications/${id}/accept`, {

@@ -10,12 +10,12 @@ export function createInboxReader(inboxUrl) {
 }
 
 /** Starts the server's dev entry with demo data on its own database. It serves the built web app. */
-export async function startDevServer() {
+export async function startDevServer(serverArguments = []) {
   const { env, url, inboxUrl, removeSandbox } = await createSandbox();
   let child;
 
   async function startProcess() {
-    child = fork('dev/main.js', ['--reader', 'stand-in'], {
+    child = fork('dev/main.js', ['--reader', 'stand-in', ...serverArguments], {
       cwd: path.join(REPOSITORY_DIRECTORY, 'apps/server'),
       execArgv: ['--import', './tools/register.js'],
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],

@@ -1,8 +1,7 @@
 // Runs after `expo export`: preloads the fonts, writes the service worker and precompresses.
 import { hash } from 'node:crypto';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
-import { promisify } from 'node:util';
-import { brotliCompress, gzip } from 'node:zlib';
+import { compressDirectory } from './compress-directory.mjs';
 
 const OUTPUT_DIRECTORY = new URL('../dist/web/', import.meta.url);
 const BASE_PATH = '/app/';
@@ -33,12 +32,6 @@ async function writeServiceWorker() {
   );
 }
 
-async function compressFile(path) {
-  const bytes = await readFile(resolveOutput(path));
-  await writeFile(resolveOutput(`${path}.gz`), await promisify(gzip)(bytes, { level: 9 }));
-  await writeFile(resolveOutput(`${path}.br`), await promisify(brotliCompress)(bytes));
-}
-
 await preloadFonts();
 await writeServiceWorker();
-await Promise.all((await listFiles(/\.(js|ttf|html)$/)).map(compressFile));
+await compressDirectory(OUTPUT_DIRECTORY);

@@ -12,7 +12,7 @@ import review from './review';
 import vehicles from './vehicles';
 import wizard from './wizard';
 
-export const TRANSLATIONS = {
+const TRANSLATIONS = {
   ...common,
   ...account,
   ...vehicles,

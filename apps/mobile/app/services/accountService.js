@@ -2,7 +2,7 @@ import { downloadBytes } from './requestHelpers';
 
 const PUBLIC = { isPublic: true };
 
-// A request that ends the session must outlive it; the session's end aborts all others.
+// Signing out aborts every other request.
 const NOT_ABORTABLE = { signal: undefined };
 
 export const checkHealth = (http) => http.get('/health', PUBLIC);
@@ -11,8 +11,8 @@ export const verifySignInCode = (http, credentials) =>
   http.post('/auth/verify', credentials, PUBLIC);
 
 export const revokeSession = (http) => http.post('/auth/sign-out', {}, NOT_ABORTABLE);
-export const revokeAllSessions = (http) => http.post('/auth/sign-out-all', {}, NOT_ABORTABLE);
-export const deleteUser = (http) => http.delete('/me', NOT_ABORTABLE);
+export const revokeAllSessions = (http) => http.post('/auth/sign-out-all');
+export const deleteUser = (http) => http.delete('/me');
 
 export const fetchUser = (http) => http.get('/me');
 export const saveProfile = (http, profile) => http.put('/me', profile);

@@ -64,7 +64,7 @@ export function createHttpClient({ apiUrl, getToken, onUnauthenticated, onReacha
     get: (url, options) => sendRequest({ method: 'get', url, ...options }),
     post: (url, data = {}, options) => sendRequest({ method: 'post', url, data, ...options }),
     put: (url, data) => sendRequest({ method: 'put', url, data }),
-    delete: (url, options) => sendRequest({ method: 'delete', url, ...options }),
+    delete: (url) => sendRequest({ method: 'delete', url }),
     abortRequests() {
       abortController.abort();
       abortController = new AbortController();

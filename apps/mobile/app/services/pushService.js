@@ -46,7 +46,9 @@ export function createPushService() {
 
   return {
     async getPermission() {
-      return (await Notifications.getPermissionsAsync()).status;
+      const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+      // Android 13 reports 'denied' even before it has asked.
+      return status === 'denied' && canAskAgain ? 'undetermined' : status;
     },
 
     async requestPermission() {

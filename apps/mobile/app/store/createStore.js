@@ -2,6 +2,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { api } from './api';
 import { clockSlice } from './clockSlice';
 import { connectionSlice } from './connectionSlice';
+import { decisionFormsSlice } from './decisionFormsSlice';
 import { draftSlice } from './draftSlice';
 import { persistChanges } from './persistence';
 import { sessionSlice } from './sessionSlice';
@@ -15,6 +16,7 @@ export function createStore(services) {
       api,
       clockSlice,
       connectionSlice,
+      decisionFormsSlice,
       draftSlice,
       sessionSlice,
       toastSlice,

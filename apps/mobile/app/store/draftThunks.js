@@ -17,6 +17,7 @@ export const createDraft =
         requestedStart: null,
         valueSar: '',
         rejectionReason: null,
+        isAwaitingReply: false,
         documents: {},
         ...initialValues,
       }),

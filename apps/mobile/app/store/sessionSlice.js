@@ -7,6 +7,9 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState: { status: 'restoring', token: null, user: null, expiredEmail: null },
   reducers: {
+    setSessionEnding(state, { payload }) {
+      state.isEnding = payload;
+    },
     startSession: (state, { payload: { token, user } }) => ({
       status: 'signedIn',
       token,
@@ -33,5 +36,5 @@ export const sessionSlice = createSlice({
     ),
 });
 
-export const { startSession, endSession } = sessionSlice.actions;
+export const { startSession, setSessionEnding, endSession } = sessionSlice.actions;
 export const selectUser = (state) => state.session.user;

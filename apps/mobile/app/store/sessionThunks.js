@@ -7,7 +7,7 @@ import {
 import { deleteExportedFiles, deletePickedFiles } from '../services/localFiles';
 import { api } from './api';
 import { DRAFT_ENTRY_NAME, readStoredUser, restoreStoredState } from './persistence';
-import { endSession, startSession } from './sessionSlice';
+import { endSession, setSessionEnding, startSession } from './sessionSlice';
 
 const clearSession =
   ({ expiredEmail } = {}) =>
@@ -50,8 +50,8 @@ export const signIn =
 
 /** Keeps the stored draft, which is restored only if the same user signs in next. */
 export const expireSession = () => async (dispatch, getState) => {
-  const { user } = getState().session;
-  if (user) await dispatch(clearSession({ expiredEmail: user.email }));
+  const { user, isEnding } = getState().session;
+  if (user && !isEnding) await dispatch(clearSession({ expiredEmail: user.email }));
 };
 
 /** Works offline too: the device forgets the token whether or not the server can revoke it. */
@@ -60,16 +60,20 @@ export const signOut =
   (dispatch, getState, { http }) =>
     Promise.allSettled([revokeSession(http), dispatch(clearSession())]);
 
-export const signOutEverywhere =
-  () =>
+const endSessionOnServer =
+  (sendRequest) =>
   async (dispatch, getState, { http }) => {
-    await revokeAllSessions(http);
+    // The live connection closes before the reply arrives, which must not be taken for an expiry.
+    dispatch(setSessionEnding(true));
+    try {
+      await sendRequest(http);
+    } catch (error) {
+      dispatch(setSessionEnding(false));
+      if (error.status === 401) await dispatch(expireSession());
+      throw error;
+    }
     await dispatch(clearSession());
   };
 
-export const eraseAccount =
-  () =>
-  async (dispatch, getState, { http }) => {
-    await deleteUser(http);
-    await dispatch(clearSession());
-  };
+export const signOutEverywhere = () => endSessionOnServer(revokeAllSessions);
+export const eraseAccount = () => endSessionOnServer(deleteUser);

@@ -13,8 +13,9 @@ export const countPendingFields = (documents) =>
 
 function findTermsErrorCode({ draft, vehicle, requestedStart, today }) {
   if (!draft.type) return 'insurance_type_required';
-  if (vehicle.openApplications.some(({ type }) => type === draft.type))
-    return 'application_already_open';
+  // After a lost reply the open application may be this draft's own; resending it finds out.
+  const isAlreadyOpen = vehicle.openApplications.some(({ type }) => type === draft.type);
+  if (isAlreadyOpen && !draft.isAwaitingReply) return 'application_already_open';
   if (needsVehicleValue({ draft, vehicle }) && parseVehicleValue(draft.valueSar).error)
     return 'vehicle_value_required';
   return parseRequestedStart(requestedStart, { today }).error;

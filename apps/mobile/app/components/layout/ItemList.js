@@ -4,12 +4,14 @@ import { COLORS, SPACING } from '../../design-system/tokens';
 import Column from '../base/Column/Column';
 import Spinner from '../base/Spinner/Spinner';
 import LoadState from '../feedback/LoadState';
+import { SCROLL_TAB_INDEX } from './ScrollBody';
 
 /** Renders a `useListState` result, with its loading, error and empty states. */
 const ItemList = ({ list, renderItem, header, emptyState, skeleton, gap = 'sm' }) => {
   const insets = useSafeAreaInsets();
   return (
     <FlatList
+      tabIndex={SCROLL_TAB_INDEX}
       data={list.items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (

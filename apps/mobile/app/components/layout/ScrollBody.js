@@ -3,13 +3,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../design-system/tokens';
 
 // A browser scrolls a region by keyboard only if the region can take focus.
-const TAB_INDEX = Platform.select({ web: 0 });
+export const SCROLL_TAB_INDEX = Platform.select({ web: 0 });
 
 const ScrollBody = ({ gap = 'sm', contentStyle, ...scrollProps }) => {
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
-      tabIndex={TAB_INDEX}
+      tabIndex={SCROLL_TAB_INDEX}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,

@@ -2,8 +2,11 @@ import { buildCoverageTemplate } from '@mizalla/rules/coverage';
 import { isolateLeftToRight } from '@mizalla/rules/formatting';
 import { acceptanceSchema, rejectionSchema } from '@mizalla/rules/schemas';
 import { useEffect, useRef, useState } from 'react';
+import { useStore } from 'react-redux';
 import { getText } from '../../content';
 import { api } from '../../store/api';
+import { saveDecisionForms } from '../../store/decisionFormsSlice';
+import { selectUser } from '../../store/sessionSlice';
 import { formatFieldValue, formatFieldValues } from '../../utils/fieldValues';
 import { useConfirmation } from '../useConfirmation';
 import { useSchemaForm } from '../useSchemaForm';
@@ -28,13 +31,33 @@ export function useDecision(application, onFinished) {
   const { showToast } = useToast();
   const insurersQuery = api.useGetInsurersQuery(undefined, { refetchOnMountOrArgChange: true });
   const [decideApplication] = api.useDecideApplicationMutation();
+  const store = useStore();
+  const [savedValues] = useState(() => store.getState().decisionForms[application.id] ?? {});
   const [decision, setDecision] = useState('accept');
   const isFinished = useRef(application.status !== 'under_review');
   const forms = {
-    accept: useSchemaForm(acceptanceSchema, buildAcceptanceDefaults(application)),
-    reject: useSchemaForm(rejectionSchema, { reason: '' }),
+    accept: useSchemaForm(
+      acceptanceSchema,
+      savedValues.accept ?? buildAcceptanceDefaults(application),
+    ),
+    reject: useSchemaForm(rejectionSchema, savedValues.reject ?? { reason: '' }),
   };
   const form = forms[decision];
+
+  const getAcceptanceValues = forms.accept.getValues;
+  const getRejectionValues = forms.reject.getValues;
+  useEffect(
+    () => () => {
+      // Cloned, because the store freezes what it holds and the form library mutates its values.
+      const values = structuredClone({
+        accept: getAcceptanceValues(),
+        reject: getRejectionValues(),
+      });
+      if (selectUser(store.getState()))
+        store.dispatch(saveDecisionForms({ applicationId: application.id, values }));
+    },
+    [store, application.id, getAcceptanceValues, getRejectionValues],
+  );
 
   function finishCase(outcome) {
     if (isFinished.current) return;

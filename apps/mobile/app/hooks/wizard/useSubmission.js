@@ -34,7 +34,8 @@ export function useSubmission(wizard, onSubmitted) {
     return blocker ?? (hasConsent ? null : { text: getText('errors.sharing_consent_required') });
   }
 
-  function repairDraft({ code, fields = {} }) {
+  function repairDraft({ status, code, fields = {} }) {
+    if (status < 500) dispatch(updateDraft({ isAwaitingReply: false }));
     if (code === 'idempotency_conflict') dispatch(updateDraft({ requestId: createRequestId() }));
     // The server deletes uploads that stay unsubmitted for long, so they must be added again.
     documents
@@ -57,6 +58,7 @@ export function useSubmission(wizard, onSubmitted) {
       applicantData: collectApplicantData(documents),
       consent: hasConsent,
     };
+    dispatch(updateDraft({ isAwaitingReply: true }));
     return sendApplication({ application, requestId: draft.requestId }).unwrap();
   }
 

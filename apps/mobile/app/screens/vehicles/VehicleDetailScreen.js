@@ -1,9 +1,9 @@
 import { formatVehicleName } from '@mizalla/rules/formatting';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraftReplacementDialog from '../../components/applications/DraftReplacementDialog';
 import Button from '../../components/base/Button/Button';
 import Column from '../../components/base/Column/Column';
-import IconButton from '../../components/base/IconButton/IconButton';
 import Plate from '../../components/base/Plate/Plate';
 import Row from '../../components/base/Row/Row';
 import TitleBlock from '../../components/base/TitleBlock/TitleBlock';
@@ -19,6 +19,7 @@ import RegistrationCard from '../../components/vehicles/RegistrationCard';
 import VehicleDeletionDialog from '../../components/vehicles/VehicleDeletionDialog';
 import VehicleFactsCard from '../../components/vehicles/VehicleFactsCard';
 import VehiclePicture from '../../components/vehicles/VehiclePicture';
+import VehicleToolbar from '../../components/vehicles/VehicleToolbar';
 import { getText } from '../../content';
 import { COLORS, RADII, SPACING } from '../../design-system/tokens';
 import { useDraftLauncher } from '../../hooks/applications/useDraftLauncher';
@@ -37,6 +38,7 @@ const HERO_HEIGHT = 224;
 const VehicleDetail = ({ vehicle, navigation }) => {
   const vehicleId = vehicle.id;
   const today = useToday();
+  const [isPastPicture, setIsPastPicture] = useState(false);
   const { copyText } = useDeviceActions();
   const launcher = useDraftLauncher(() => navigation.navigate(ROUTES.wizard));
   const deletion = useVehicleDeletion(vehicle, navigation.goBack);
@@ -62,29 +64,20 @@ const VehicleDetail = ({ vehicle, navigation }) => {
         </Footer>
       }
     >
-      <Row gap="xs" style={styles.toolbar}>
-        <IconButton
-          variant="paper"
-          icon="back"
-          label={getText('common.back')}
-          onPress={navigation.goBack}
-        />
-        <Row gap="xs">
-          <IconButton
-            variant="paper"
-            icon="edit"
-            label={getText('vehicles.edit')}
-            onPress={() => navigation.navigate(ROUTES.vehicleForm, { vehicleId })}
-          />
-          <IconButton
-            variant="paper"
-            icon="trash"
-            label={getText('vehicles.delete')}
-            onPress={deletion.askConfirmation}
-          />
-        </Row>
-      </Row>
-      <ScrollBody gap="none" contentStyle={styles.content}>
+      <VehicleToolbar
+        title={isPastPicture ? formatVehicleName(vehicle) : undefined}
+        onBack={navigation.goBack}
+        onEdit={() => navigation.navigate(ROUTES.vehicleForm, { vehicleId })}
+        onDelete={deletion.askConfirmation}
+      />
+      <ScrollBody
+        gap="none"
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsPastPicture(nativeEvent.contentOffset.y > HERO_HEIGHT / 2)
+        }
+        contentStyle={styles.content}
+      >
         <View style={styles.hero}>
           <VehiclePicture size="hero" colour={vehicle.colour} photoId={vehicle.coverPhotoId} />
         </View>
@@ -145,15 +138,6 @@ const VehicleDetailScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-  toolbar: {
-    position: 'absolute',
-    zIndex: 1,
-    top: SPACING.md,
-    start: SPACING.md,
-    end: SPACING.md,
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
   content: { paddingHorizontal: 0, paddingTop: 0 },
   hero: { height: HERO_HEIGHT },
   body: {
