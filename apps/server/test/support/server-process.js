@@ -58,5 +58,5 @@ export async function startServerProcess(
     if (child.exitCode !== null) throw new Error(`The server exited with ${child.exitCode}`);
     return /listening at (http:[^"\s]+)/.exec(await readFile(logPath, 'utf8'))?.[1];
   });
-  return { url, stop };
+  return { url, pid: child.pid, stop };
 }

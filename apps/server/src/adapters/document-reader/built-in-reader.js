@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { noop } from 'es-toolkit';
 import workerpool from 'workerpool';
 
 const WORKER_PATH = fileURLToPath(new URL('reader-worker.js', import.meta.url));
@@ -9,11 +10,14 @@ const DEFAULT_WORKER_COUNT = 3;
 export function createBuiltInReader({ workerCount = DEFAULT_WORKER_COUNT } = {}) {
   const pool = workerpool.pool(WORKER_PATH, {
     workerType: 'process',
-    minWorkers: 1,
     maxWorkers: workerCount,
     // Workers parse untrusted input, so they inherit no secrets.
     forkOpts: { env: {}, serialization: 'advanced' },
   });
+
+  // Loads one worker's models now; a failure will recur in the first reading. The minWorkers option
+  // is unsuitable because it replaces a busy worker even after terminate().
+  pool.proxy().catch(noop);
 
   return {
     async readDocument({ signal, ...document }) {

@@ -1,9 +1,9 @@
-import { maxBy } from 'es-toolkit';
+import { compact, maxBy } from 'es-toolkit';
 import { electValue } from './elect-value.js';
 import { findPhrases, indexPhrases } from './find-phrases.js';
 import { isArabic } from './fuzzy-text.js';
 import { getNumbers } from './numbers.js';
-import { joinWords } from './words.js';
+import { getCentre, joinWords } from './words.js';
 
 const CLEAR_ARABIC_CONFIDENCE = 0.8;
 const CLEAR_LATIN_CONFIDENCE = 0.9;
@@ -20,13 +20,15 @@ const getDigits = (text) => text.replace(/\D/g, '');
 /** Completes Tesseract's readings with the number that ends names such as مازدا 6. */
 function getArabicReadings(cell) {
   const numbers = getNumbers(cell).filter(({ confidence }) => confidence > 0.8);
-  return cell.arabicReadings
-    .map((words) => words.filter(({ text }) => isArabic(text)))
-    .filter((words) => words.length > 0)
-    .map((words) => [
-      ...words,
-      ...numbers.filter(({ right }) => right < words.at(-1).left + cell.height / 4),
-    ]);
+  const isClearNumber = ({ text, confidence }) => /^\d+$/.test(text) && confidence >= 0.85;
+  return cell.arabicReadings.flatMap((words) => {
+    const arabicWords = words.filter(({ text }) => isArabic(text));
+    if (arabicWords.length === 0) return [];
+    const finalNumber = [...numbers, ...words.filter(isClearNumber)].find(
+      (number) => getCentre(number) < arabicWords.at(-1).left,
+    );
+    return [compact([...arabicWords, finalNumber])];
+  });
 }
 
 /** Returns the text on which two readings agree, if one of them is confident. */
@@ -61,9 +63,11 @@ function isSpellingVariant(text, name) {
 
 function getPrintedSpelling(match, clearText) {
   const { name } = match.phrase.entry;
+  const isCompound = /^\S{4,} \S{4,}$/.test(name);
+  // Short words such as the letter names in جي إم سي lose their spaces only by misreading.
+  if (!isCompound && match.words.length < name.split(' ').length) return name;
   if (clearText && isSpellingVariant(clearText, name)) return clearText;
-  const isPrintedAsOneWord = match.words.length === 1 && /^\S{4,} \S{4,}$/.test(name);
-  return isPrintedAsOneWord ? name.replace(' ', '') : name;
+  return match.words.length === 1 ? name.replace(' ', '') : name;
 }
 
 function readUnlistedValue(readings) {

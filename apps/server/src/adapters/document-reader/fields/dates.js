@@ -20,7 +20,8 @@ const VIN_YEAR_CODES = 'ABCDEFGHJKLMNPRSTVWXY123456789';
 /** Returns a date's digits if it has all eight, so that a missed or misread slash does no harm. */
 function removeSeparators(text) {
   const match =
-    /^(\d{4})[\D1](\d\d)[\D1](\d\d)$/.exec(text) ?? /^(\d\d)[\D1](\d\d)[\D1](\d{4})$/.exec(text);
+    /^(\d{4})[\D17](\d\d)[\D17](\d\d)$/.exec(text) ??
+    /^(\d\d)[\D17](\d\d)[\D17](\d{4})$/.exec(text);
   const digits = match?.slice(1).join('') ?? text.replace(/\D/g, '');
   return digits.length === DATE_DIGIT_COUNT ? digits : undefined;
 }

@@ -25,8 +25,9 @@ function getMisreadingCost(observedKey, key) {
 }
 
 /** The more clearly a word was read, the less it takes to prefer it to a listed name. */
-function getUnknownPartCost(confidence) {
-  return Math.min(0.45 + 5 * Math.max(0.9 - confidence, 0), 2);
+function getUnknownPartCost({ text, confidence }) {
+  if (text.length <= 2) return MAX_CORRECTION_DISTANCE;
+  return Math.min(0.45 + 5 * Math.max(0.9 - confidence, 0), MAX_CORRECTION_DISTANCE);
 }
 
 function getPartConfidence({ isKnown, distance, latinSupport }, margin, engineConfidence) {
@@ -57,7 +58,7 @@ export function resolveNamePart(observations, latinWords) {
         text,
         key: createMatchKey(text),
         isKnown: false,
-        baseCost: getUnknownPartCost(confidence),
+        baseCost: getUnknownPartCost({ text, confidence }),
       })),
   ];
 

@@ -7,6 +7,7 @@ import { getLatinSupport, hasUnexplainedLatinWord } from './transliteration.js';
 import { getGap, joinWords } from './words.js';
 
 const OTHER_PERSON_LABELS = ['employer', 'vehicleUser'];
+const NON_FINAL_PARTS = ['بن', 'بنت', 'آل', 'عبد', 'أبو'];
 const LABEL_SCORE = 2.5;
 const MIN_NAME_SCORE = 1.5;
 const MAX_READING_DISTANCE = 2.5;
@@ -19,10 +20,16 @@ function dropUnreadLabel(words) {
   return words[0]?.text === 'اسم' ? words.slice(2) : words;
 }
 
+/** A single letter is noise at either end of a name, but a misread part inside it. */
+function isNameWord({ text }, index, words) {
+  const isInside = index > 0 && index < words.length - 1;
+  return /^[ء-ي]+$/.test(text) && (text.length > 1 || isInside);
+}
+
 function getNameReadings({ arabicReadings }) {
   return arabicReadings
     .map(dropUnreadLabel)
-    .map((words) => words.filter(({ text }) => /^[ء-ي]{2,}$/.test(text)))
+    .map((words) => words.filter(isNameWord))
     .filter((words) => words.length > 0);
 }
 
@@ -55,7 +62,7 @@ function alignReadings(cell) {
 function collectNameCells(nameCell, cells) {
   const isBeside = (cell) =>
     isSameRow(cell, nameCell, 0.4) && getGap(cell, nameCell) < 1.2 * nameCell.height;
-  const isWrapped = (cell) => isSameRow(cell, nameCell, 1.7) && getGap(cell, nameCell) < 0;
+  const isWrapped = (cell) => isSameRow(cell, nameCell, 2) && getGap(cell, nameCell) < 0;
   const isContinuation = (cell) => {
     const words = getBestReading(cell);
     const clearParts = words.filter(
@@ -104,6 +111,8 @@ export function extractPersonName(layout) {
 
   const { text, confidence } = joinWords(parts);
   const mayBeIncomplete =
-    parts.length < MIN_USUAL_PART_COUNT || hasUnexplainedLatinWord(text.split(' '), latinWords);
+    parts.length < MIN_USUAL_PART_COUNT ||
+    NON_FINAL_PARTS.includes(parts.at(-1).text) ||
+    hasUnexplainedLatinWord(text.split(' '), latinWords);
   return { value: text, confidence: mayBeIncomplete ? DOUBTFUL : confidence };
 }

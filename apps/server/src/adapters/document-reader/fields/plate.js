@@ -34,11 +34,12 @@ function groupIntoRows(cells) {
 }
 
 function findLatinPlate(row) {
-  const words = row
-    .flatMap(({ latinWords }) => latinWords)
-    .filter(({ text }) => !/^[a-z]$/.test(text));
-  const plates = getWordRuns(words)
+  const words = row.flatMap(({ latinWords }) => latinWords);
+  // A lone lower-case letter is either an artefact or a misread capital, so both are tried.
+  const capitalWords = words.filter(({ text }) => !/^[a-z]$/.test(text));
+  const plates = [...getWordRuns(capitalWords), ...getWordRuns(words)]
     .map((run) => joinWords(run, ''))
+    .map((run) => ({ ...run, text: run.text.replace(/[a-z]/, (letter) => letter.toUpperCase()) }))
     .flatMap((run) =>
       LATIN_PLATE_PATTERNS.map((pattern) => ({ ...run, ...pattern.exec(run.text)?.groups })),
     )
@@ -88,9 +89,16 @@ function getRowVotes(row) {
   return { letterVotes: letterVotes.map(weighVote), numberVotes: numberVotes.map(weighVote) };
 }
 
+/** A VIN contains runs that look like a plate. */
+function hasLongLatinText({ latinWords }) {
+  return /[A-Z\d]{12}/.test(joinWords(latinWords, '').text);
+}
+
 /** Extracts the plate from its Latin and Arabic forms, which confirm each other. */
 export function extractPlate({ cells }) {
-  const candidateCells = cells.filter(({ label }) => !label || label === 'plate');
+  const candidateCells = cells.filter((cell) =>
+    cell.label ? cell.label === 'plate' : !hasLongLatinText(cell),
+  );
   const rowVotes = groupIntoRows(candidateCells).map(getRowVotes);
   return {
     plateLetters: electValue(rowVotes.flatMap(({ letterVotes }) => letterVotes)),

@@ -20,7 +20,7 @@ function isLightOnDark(image, textBox) {
   const [darkest, median, lightest] = [INK_QUANTILE, 0.5, 1 - INK_QUANTILE].map((quantile) =>
     getQuantile(image, textBox, quantile),
   );
-  return lightest - median > 2 * (median - darkest);
+  return lightest - median > 1.25 * (median - darkest);
 }
 
 /** Divides each column by the paper's brightness near it, which removes shadows. */

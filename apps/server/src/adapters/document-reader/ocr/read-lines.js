@@ -1,4 +1,4 @@
-import { sumBy, takeWhile } from 'es-toolkit';
+import { mapValues, sumBy, takeWhile, unionBy } from 'es-toolkit';
 import { recognizeDigitsAndPlateLetters } from '../arabic-digits/recognize-digits.js';
 import { createArabicRecognizer } from './arabic-recognizer.js';
 import { cropLines, flipCrop } from './crop-lines.js';
@@ -27,7 +27,10 @@ const ARABIC_FRAMINGS = [
   { marginX: 0.1, marginY: 0.08 },
 ];
 const LATIN_FRAMING = { marginX: 0.3, marginY: 0.3 };
-const DIGIT_FRAMING = { marginX: 0.15, marginY: 0.15 };
+const DIGIT_FRAMINGS = [
+  { marginX: 0.15, marginY: 0.15 },
+  { marginX: 0.3, marginY: 0.25, stretch: 1.25 },
+];
 const MIN_UPRIGHT_LETTER_COUNT = 30;
 
 const isSureArabic = ({ text, confidence }) => confidence >= 0.8 && /^([ء-ي]{3,}|بن):?$/.test(text);
@@ -46,10 +49,18 @@ async function readSpan(recognize, crop, span, framing) {
   return locateWords(await recognize(image));
 }
 
-function readDigits(crop, span) {
-  const { image, locateWords } = renderLine(crop, span, DIGIT_FRAMING);
-  const { digitRuns, letterRuns } = recognizeDigitsAndPlateLetters(image);
-  return { digitRuns: locateWords(digitRuns), letterRuns: locateWords(letterRuns) };
+function readDigits(crop) {
+  const readOnce = (framing) => {
+    const { image, locateWords } = renderLine(crop, getInkSpan(crop), framing);
+    return mapValues(recognizeDigitsAndPlateLetters(image), locateWords);
+  };
+  const first = readOnce(DIGIT_FRAMINGS[0]);
+  const isWorthChecking = ({ text, confidence }) => text.length > 1 && confidence > 0.1;
+  if (!Object.values(first).flat().some(isWorthChecking)) return first;
+
+  // Where the two readings differ, both are kept and compete for the field.
+  const second = readOnce(DIGIT_FRAMINGS[1]);
+  return mapValues(first, (runs, key) => unionBy(runs, second[key], ({ text }) => text));
 }
 
 /** Counts clearly read letters, stopping as soon as they prove the page upright. */
@@ -111,7 +122,7 @@ async function completeDraft(engines, { crop, pendingReading }) {
   const sureLatinWords = takeWhile(latinWords, isSureLatin);
   const latinEnd = getText(sureLatinWords).length >= 2 ? sureLatinWords.at(-1).right : left;
   const { digitRuns, letterRuns } = hasRoomForText(crop, { ...otherSpan, left: latinEnd })
-    ? readDigits(crop, otherSpan)
+    ? readDigits(crop)
     : { digitRuns: [], letterRuns: [] };
 
   const otherEnd = Math.max(latinEnd, ...digitRuns.filter(isSureNumber).map((run) => run.right));
