@@ -167,6 +167,20 @@ test('a chunked upload is refused at the limit, before it ends', async (testCont
   assert.equal(response.statusCode, 413);
 });
 
+test('an upload that the client abandons stores nothing', async (testContext) => {
+  const { mock } = testContext.mock.method(server.fileStore, 'putFile');
+  const request = startUpload(testContext);
+  request.write(JPEG_BYTES);
+  await owner.getBody('/me');
+  await once(request.destroy(), 'error');
+
+  const { id } = await uploadFile(owner);
+  assert.deepEqual(
+    mock.calls.map((call) => call.arguments[0]),
+    [id, `${id}-thumbnail`],
+  );
+});
+
 test('a multipart body with no closing boundary is refused', async () => {
   const body = Buffer.concat([Buffer.from(FILE_PART_HEADER), JPEG_BYTES]);
   assertError(

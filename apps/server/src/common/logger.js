@@ -24,5 +24,6 @@ export function createLogger({ level, destination = createBufferedStdout() }) {
     // The route pattern, because a URL can hold a search term or a link signature.
     req: (request) => ({ method: request.method, route: request.routeOptions?.url }),
   };
-  return pino({ level, serializers }, destination);
+  // @fastify/websocket logs the whole URL of a refused upgrade as `path`.
+  return pino({ level, serializers, redact: ['path'] }, destination);
 }
