@@ -115,7 +115,7 @@ describe('worker pool', () => {
 
     process.kill(worker.pid, 'SIGKILL');
 
-    await assert.rejects(crashedReading, /terminated unexpectedly/i);
+    await assert.rejects(crashedReading, /exited unexpectedly/);
     assert.deepEqual(await queuedReading, { fields: {}, detectedKind: null });
   });
 
@@ -126,6 +126,6 @@ describe('worker pool', () => {
 
     controller.abort();
 
-    await Promise.all([assert.rejects(reading, /cancelled/), once(worker, 'exit')]);
+    await Promise.all([assert.rejects(reading, /aborted/), once(worker, 'exit')]);
   });
 });

@@ -1,42 +1,35 @@
-import { fileURLToPath } from 'node:url';
 import { noop } from 'es-toolkit';
-import workerpool from 'workerpool';
+import Tinypool from 'tinypool';
 
-const WORKER_PATH = fileURLToPath(new URL('reader-worker.js', import.meta.url));
-// An application's three documents arrive together.
+// An application's three documents may arrive together.
 const DEFAULT_WORKER_COUNT = 3;
+const IDLE_TIMEOUT_MS = 10 * 60_000;
 
 /** Creates a document reader that runs OCR in a bounded pool of child processes. */
 export function createBuiltInReader({ workerCount = DEFAULT_WORKER_COUNT } = {}) {
-  const pool = workerpool.pool(WORKER_PATH, {
-    workerType: 'process',
-    maxWorkers: workerCount,
+  const pool = new Tinypool({
+    filename: new URL('reader-worker.js', import.meta.url).href,
+    runtime: 'child_process',
+    serialization: 'advanced',
+    minThreads: 1,
+    maxThreads: workerCount,
+    idleTimeout: IDLE_TIMEOUT_MS,
     // Workers parse untrusted input, so they inherit no secrets.
-    forkOpts: { env: {}, serialization: 'advanced' },
+    env: {},
+    execArgv: [],
   });
-
-  // Loads one worker's models now; a failure will recur in the first reading. The minWorkers option
-  // is unsuitable because it replaces a busy worker even after terminate().
-  pool.proxy().catch(noop);
+  // Emitted when an idle worker dies. The pool replaces it and no reading is affected.
+  pool.on('error', noop);
 
   return {
     async readDocument({ signal, ...document }) {
-      signal?.throwIfAborted();
-      const task = pool.exec('readDocument', [document]);
-      const cancelTask = () => {
-        // Not returned: EventTarget rethrows the rejection of a promise that a listener returns.
-        task.cancel();
-      };
-      signal?.addEventListener('abort', cancelTask);
       try {
-        return await task;
-      } finally {
-        signal?.removeEventListener('abort', cancelTask);
+        return await pool.run(document, { signal });
+      } catch (cause) {
+        // A worker's errors arrive as plain objects.
+        throw new Error(`Reading the document failed: ${cause.message}`, { cause });
       }
     },
-
-    async close() {
-      await pool.terminate(true);
-    },
+    close: () => pool.destroy(),
   };
 }
