@@ -124,6 +124,10 @@ describe('dates', () => {
     assertConfident(extractBirthDate(printLatin('01/012000')), '2000-01-01');
   });
 
+  test('reads a date with the name of its month', () => {
+    assertConfident(extractBirthDate(printLatin('14 MAR 1987')), '1987-03-14');
+  });
+
   test('drops a date that does not exist', () => {
     assert.equal(extractBirthDate(printLatin('31/02/2000')), undefined);
   });

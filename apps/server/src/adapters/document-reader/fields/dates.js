@@ -1,11 +1,15 @@
 import { parseDate } from '@mizalla/rules/date-fields';
 import { countDaysBetween } from '@mizalla/rules/dates';
-import { MIN_VEHICLE_YEAR, parseVehicleYear } from '@mizalla/rules/vehicle-fields';
-import { DOUBTFUL, electValue } from './elect-value.js';
+import { sortBy } from 'es-toolkit';
+import { DOUBTFUL_CONFIDENCE, electValue } from './elect-value.js';
+import { isArabic } from './fuzzy-text.js';
 import { getNumbers } from './numbers.js';
+import { getWordRuns, joinWords } from './words.js';
 
 const DAYS_PER_YEAR = 365.25;
 const DATE_DIGIT_COUNT = 8;
+const MAX_DATE_WORDS = 4;
+const MIN_MONTH_CONFIDENCE = 0.7;
 const DATE_LABELS = ['birthDate', 'expiryDate', 'otherDate'];
 
 // In years from today. No other date on a card falls in the `distinctive` range.
@@ -13,9 +17,6 @@ const DATE_RANGES = {
   birthDate: { plausible: [-110, -14], distinctive: [-100, -21] },
   expiryDate: { plausible: [-14, 21], distinctive: [0, 11] },
 };
-
-const VIN_YEAR_INDEX = 9;
-const VIN_YEAR_CODES = 'ABCDEFGHJKLMNPRSTVWXY123456789';
 
 /** Returns a date's digits if it has all eight, so that a missed or misread slash does no harm. */
 function removeSeparators(text) {
@@ -26,6 +27,33 @@ function removeSeparators(text) {
   return digits.length === DATE_DIGIT_COUNT ? digits : undefined;
 }
 
+/** Returns the possible dates that have spaces or a month's name: 14 MAR 1987, ١٤ رجب ١٤٠٧. */
+function getSpacedDates(cell, numbers) {
+  const monthWords = [...cell.latinWords, ...(cell.arabicReadings[0] ?? [])].filter(
+    ({ text, confidence }) => /^\D{2,}$/.test(text) && confidence > MIN_MONTH_CONFIDENCE,
+  );
+  const words = sortBy([...numbers, ...monthWords], ['left']);
+  const readingOrder = words.some(({ text }) => isArabic(text)) ? words.toReversed() : words;
+  return getWordRuns(readingOrder, MAX_DATE_WORDS)
+    .filter((run) => run.length > 1)
+    .map((run) => joinWords(run));
+}
+
+function getDates(cell) {
+  const numbers = getNumbers(cell);
+  const separatedNumbers = numbers.filter(({ text }) => /\D/.test(text));
+  return [...separatedNumbers, ...getSpacedDates(cell, numbers)].map(({ text, confidence }) => {
+    const hasMonthName = /\p{L}/u.test(text);
+    const digits = hasMonthName ? undefined : removeSeparators(text);
+    return {
+      value: parseDate(digits ?? text).value,
+      confidence,
+      label: cell.label,
+      isComplete: hasMonthName || Boolean(digits),
+    };
+  });
+}
+
 /** Extracts `fieldName`, which is 'birthDate' or 'expiryDate', from dates in either calendar. */
 export function extractDate({ cells }, fieldName, today) {
   const { plausible, distinctive } = DATE_RANGES[fieldName];
@@ -33,42 +61,17 @@ export function extractDate({ cells }, fieldName, today) {
     const years = countDaysBetween(today, date) / DAYS_PER_YEAR;
     return years > minYears && years < maxYears;
   };
-  const getCeiling = ({ value, label, text }) => {
+  const getCeiling = ({ value, label, isComplete }) => {
     // A one-digit day or month may be a two-digit one with a digit missed.
-    if (!removeSeparators(text)) return DOUBTFUL;
+    if (!isComplete) return DOUBTFUL_CONFIDENCE;
     if (label === fieldName) return 1;
     return isInRange(value, distinctive) ? 0.8 : 0.2;
   };
 
   const votes = cells
-    .flatMap(getNumbers)
-    .filter(
-      ({ text, label }) => /\D/.test(text) && (label === fieldName || !DATE_LABELS.includes(label)),
-    )
-    .map((number) => ({
-      ...number,
-      value: parseDate(removeSeparators(number.text) ?? number.text).value,
-    }))
+    .filter(({ label }) => label === fieldName || !DATE_LABELS.includes(label))
+    .flatMap(getDates)
     .filter(({ value }) => value && isInRange(value, plausible))
     .map((date) => ({ ...date, ceiling: getCeiling(date) }));
-  return electValue(votes);
-}
-
-/** Many manufacturers encode the model year in the VIN, so a match confirms a reading. */
-function isEncodedInVin(year, vin) {
-  return (
-    vin?.[VIN_YEAR_INDEX] === VIN_YEAR_CODES[(year - MIN_VEHICLE_YEAR) % VIN_YEAR_CODES.length]
-  );
-}
-
-export function extractYear({ cells }, vin, today) {
-  const votes = cells
-    .filter(({ label }) => [undefined, 'year', 'model'].includes(label))
-    .flatMap(getNumbers)
-    .filter(({ text }) => parseVehicleYear(text, { today }).value)
-    .flatMap(({ text, confidence, label }) => {
-      const vote = { value: text, confidence, ceiling: label ? 1 : DOUBTFUL };
-      return isEncodedInVin(Number(text), vin) ? [vote, { value: text, confidence: 0.5 }] : [vote];
-    });
   return electValue(votes);
 }

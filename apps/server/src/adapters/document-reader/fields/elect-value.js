@@ -1,4 +1,4 @@
-import { groupBy, maxBy, sumBy } from 'es-toolkit';
+import { groupBy, sortBy, sumBy } from 'es-toolkit';
 
 /**
  * @typedef {object} Vote One independent observation of a field.
@@ -12,12 +12,16 @@ const MAX_VOTE_CONFIDENCE = 0.995;
 const AGREEMENT_FACTOR = 8;
 
 /** The confidence of a value that is worth showing but must be checked by the user. */
-export const DOUBTFUL = 0.55;
+export const DOUBTFUL_CONFIDENCE = 0.55;
+
+function convertToOdds(probability) {
+  return probability / (1 - probability);
+}
 
 function combineOdds(votes) {
   return votes
     .map(({ confidence }) => Math.min(confidence, MAX_VOTE_CONFIDENCE))
-    .map((confidence) => confidence / (1 - confidence))
+    .map(convertToOdds)
     .reduce((total, odds) => total + odds + AGREEMENT_FACTOR * total * odds);
 }
 
@@ -28,10 +32,10 @@ export function electValue(votes) {
     odds: combineOdds(group),
     ceiling: Math.max(...group.map(({ ceiling = 1 }) => ceiling)),
   }));
-  const getWeight = ({ odds, ceiling }) =>
-    ceiling < 1 ? Math.min(odds, ceiling / (1 - ceiling)) : odds;
-  const winner = maxBy(candidates, (candidate) => getWeight(candidate) + candidate.odds * 1e-9);
+  const getWeight = ({ odds, ceiling }) => Math.min(odds, convertToOdds(ceiling));
+  const winner = sortBy(candidates, [getWeight, 'odds']).at(-1);
   if (!winner) return undefined;
+  // The 1 stands for the possibility that every candidate is wrong.
   return {
     value: winner.value,
     confidence: getWeight(winner) / (1 + sumBy(candidates, getWeight)),

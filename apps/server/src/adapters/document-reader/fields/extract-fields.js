@@ -5,12 +5,13 @@ import {
   extractMake,
   extractModel,
 } from './catalogue-values.js';
-import { extractDate, extractYear } from './dates.js';
+import { extractDate } from './dates.js';
 import { detectKind } from './document-kind.js';
 import { extractNationalId, extractSequenceNumber, extractVin } from './identifiers.js';
 import { analyzeLayout } from './layout.js';
 import { extractPersonName } from './person-name.js';
 import { extractPlate } from './plate.js';
+import { extractYear } from './vehicle-year.js';
 
 function extractIdentityFields(layout, today) {
   return {

@@ -1,7 +1,7 @@
 import { parseNationalId } from '@mizalla/rules/person-fields';
 import { findMakeByVin } from '@mizalla/rules/vehicle-catalogue';
 import { parseVin } from '@mizalla/rules/vehicle-fields';
-import { DOUBTFUL, electValue } from './elect-value.js';
+import { DOUBTFUL_CONFIDENCE, electValue } from './elect-value.js';
 import { getNumbers } from './numbers.js';
 import { getWordRuns, joinWords } from './words.js';
 
@@ -19,7 +19,9 @@ export function extractNationalId({ cells, captionNames }) {
   const isUnaccountedFor = (label) =>
     captionNames.has(label) &&
     !numbers.some((number) => number.label === label && number.text.length > 8);
-  const unlabelledCeiling = ['employer', 'vehicleUser'].some(isUnaccountedFor) ? DOUBTFUL : 0.8;
+  const unlabelledCeiling = ['employer', 'vehicleUser'].some(isUnaccountedFor)
+    ? DOUBTFUL_CONFIDENCE
+    : 0.8;
 
   const votes = numbers
     .filter(({ label }) => !['employer', 'vehicleUser', 'sequenceNumber'].includes(label))
@@ -42,7 +44,10 @@ export function extractSequenceNumber({ cells }) {
       value: text.padStart(SEQUENCE_NUMBER_LENGTH, '0'),
       confidence,
       // A shorter number is either an old one or one with a digit missed.
-      ceiling: label === 'sequenceNumber' && text.length === SEQUENCE_NUMBER_LENGTH ? 1 : DOUBTFUL,
+      ceiling:
+        label === 'sequenceNumber' && text.length === SEQUENCE_NUMBER_LENGTH
+          ? 1
+          : DOUBTFUL_CONFIDENCE,
     }));
   return electValue(votes);
 }
@@ -64,7 +69,7 @@ export function extractVin({ cells }) {
     .map(({ value, warning, confidence }) => ({
       value,
       confidence: applyCheckDigit(confidence, !warning),
-      ceiling: findMakeByVin(value) || confidence > 0.8 ? 1 : DOUBTFUL,
+      ceiling: findMakeByVin(value) || confidence > 0.8 ? 1 : DOUBTFUL_CONFIDENCE,
     }));
   return electValue(votes);
 }

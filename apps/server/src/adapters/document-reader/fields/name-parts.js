@@ -1,6 +1,6 @@
 import { meanBy, sortBy, uniq } from 'es-toolkit';
 import { NAME_PARTS } from '../vocabulary/person-names.js';
-import { DOUBTFUL } from './elect-value.js';
+import { DOUBTFUL_CONFIDENCE } from './elect-value.js';
 import { createMatchKey, getDistance } from './fuzzy-text.js';
 import { getLatinSupport } from './transliteration.js';
 
@@ -32,9 +32,12 @@ function getUnknownPartCost({ text, confidence }) {
 
 function getPartConfidence({ isKnown, distance, latinSupport }, margin, engineConfidence) {
   const isConfirmed = latinSupport > 0;
-  if (!isKnown) return distance === 0 && isConfirmed && engineConfidence > 0.85 ? 0.75 : DOUBTFUL;
+  if (!isKnown)
+    return distance === 0 && isConfirmed && engineConfidence > 0.85 ? 0.75 : DOUBTFUL_CONFIDENCE;
   if (distance === 0 && (isConfirmed || engineConfidence > 0.7)) return 0.95;
-  return margin >= MIN_DECISIVE_MARGIN && distance <= 0.5 + latinSupport ? 0.8 : DOUBTFUL;
+  return margin >= MIN_DECISIVE_MARGIN && distance <= 0.5 + latinSupport
+    ? 0.8
+    : DOUBTFUL_CONFIDENCE;
 }
 
 /** Chooses the name part that best explains the `observations`, the readings of one printed word. */

@@ -1,5 +1,5 @@
 import { maxBy, minBy, sortBy, sumBy } from 'es-toolkit';
-import { DOUBTFUL } from './elect-value.js';
+import { DOUBTFUL_CONFIDENCE } from './elect-value.js';
 import { createMatchKey, getDistance } from './fuzzy-text.js';
 import { isSameRow } from './layout.js';
 import { isKnownPart, resolveNamePart } from './name-parts.js';
@@ -71,7 +71,7 @@ function collectNameCells(nameCell, cells) {
     return (
       [undefined, nameCell.label].includes(cell.label) &&
       (isBeside(cell) || isWrapped(cell)) &&
-      clearParts.length > 0 &&
+      clearParts.includes(words[0]) &&
       clearParts.length >= words.length / 2
     );
   };
@@ -114,5 +114,5 @@ export function extractPersonName(layout) {
     parts.length < MIN_USUAL_PART_COUNT ||
     NON_FINAL_PARTS.includes(parts.at(-1).text) ||
     hasUnexplainedLatinWord(text.split(' '), latinWords);
-  return { value: text, confidence: mayBeIncomplete ? DOUBTFUL : confidence };
+  return { value: text, confidence: mayBeIncomplete ? DOUBTFUL_CONFIDENCE : confidence };
 }

@@ -13,11 +13,11 @@ export const LABELS = {
     'National ID Number', 'Identity No', 'Identity Number', 'Iqama No', 'Iqama Number', 'License No',
     'License Number', 'Owner ID', 'Owner ID No', 'Owner ID Number',
   ],
-  birthDate: ['تاريخ الميلاد', 'الميلاد', 'تاريخ الولادة', 'DOB', 'Date of Birth', 'Birth Date', 'Born'],
+  birthDate: ['تاريخ الميلاد', 'ت الميلاد', 'الميلاد', 'تاريخ الولادة', 'DOB', 'Date of Birth', 'Birth Date', 'Born'],
   expiryDate: [
     'تاريخ الانتهاء', 'الانتهاء', 'تاريخ انتهاء الصلاحية', 'تاريخ انتهاء الرخصة', 'تاريخ انتهاء الهوية',
     'تاريخ انتهاء الإقامة', 'تاريخ انتهاء الاستمارة', 'انتهاء الصلاحية', 'تاريخ الصلاحية', 'نهاية الصلاحية',
-    'صالحة حتى', 'صالحة لغاية', 'صالحة إلى', 'سارية حتى', 'تنتهي في', 'DOE', 'Exp', 'Exp Date', 'Expiry',
+    'صالحة حتى', 'صالحة لغاية', 'صالحة إلى', 'سارية حتى', 'تنتهي في', 'ت الانتهاء', 'DOE', 'Exp', 'Exp Date', 'Expiry',
     'Expires', 'Expires On', 'Expiry Date', 'Expiration Date', 'Date of Expiry', 'Valid Until', 'Valid To', 'Valid Thru',
   ],
   licenseType: [
@@ -49,7 +49,7 @@ export const LABELS = {
     'Sequence', 'Sequence No', 'Sequence Number', 'Seq No',
   ],
   otherDate: [
-    'تاريخ الإصدار', 'الإصدار', 'تاريخ إصدار الرخصة', 'صدرت في', 'تاريخ التسجيل', 'تاريخ التجديد', 'تاريخ الطباعة',
+    'تاريخ الإصدار', 'الإصدار', 'تاريخ إصدار الرخصة', 'صدرت في', 'ت الإصدار', 'تاريخ التسجيل', 'تاريخ التجديد', 'تاريخ الطباعة',
     'تاريخ الفحص', 'انتهاء الفحص', 'تاريخ انتهاء الفحص', 'انتهاء التأمين', 'تاريخ انتهاء التأمين', 'DOI',
     'Issued', 'Issued On', 'Issue Date', 'Date of Issue', 'Registration Date', 'Inspection Expiry', 'Insurance Expiry',
   ],
