@@ -1,5 +1,5 @@
 import { compact, maxBy } from 'es-toolkit';
-import { electValue } from './elect-value.js';
+import { electValue, UNLABELLED_CEILING } from './elect-value.js';
 import { findPhrases, indexPhrases } from './find-phrases.js';
 import { isArabic } from './fuzzy-text.js';
 import { getNumbers } from './numbers.js';
@@ -115,7 +115,13 @@ function readEnglishValue({ latinWords, label }, phrases, getPrintedName) {
  */
 export function extractCatalogueValue(
   { cells },
-  { labels, entries, isTransliterated = false, unlabelledCeiling = 0.8, expectedEntry },
+  {
+    labels,
+    entries,
+    isTransliterated = false,
+    unlabelledCeiling = UNLABELLED_CEILING,
+    expectedEntry,
+  },
 ) {
   const indexNames = (key) => indexPhrases(entries.map((entry) => ({ text: entry[key], entry })));
   const [arabicPhrases, englishPhrases] = ['name', 'englishName'].map(indexNames);

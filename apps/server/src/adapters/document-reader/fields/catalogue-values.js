@@ -6,7 +6,7 @@ import {
 import { VEHICLE_MAKES } from '@mizalla/rules/vehicle-makes';
 import { LICENSE_TYPES } from '../vocabulary/license-types.js';
 import { extractCatalogueValue } from './catalogue-match.js';
-import { DOUBTFUL_CONFIDENCE } from './elect-value.js';
+import { DOUBTFUL_CONFIDENCE, UNLABELLED_CEILING } from './elect-value.js';
 
 export function extractLicenseType(layout) {
   return extractCatalogueValue(layout, { labels: ['licenseType', 'type'], entries: LICENSE_TYPES });
@@ -31,6 +31,6 @@ export function extractModel(layout, makeName) {
     labels: ['model', 'type'],
     entries: make?.models ?? VEHICLE_MAKES.flatMap(({ models }) => models),
     isTransliterated: true,
-    unlabelledCeiling: make ? 0.8 : DOUBTFUL_CONFIDENCE,
+    unlabelledCeiling: make ? UNLABELLED_CEILING : DOUBTFUL_CONFIDENCE,
   });
 }

@@ -1,7 +1,7 @@
 import { parseDate } from '@mizalla/rules/date-fields';
 import { countDaysBetween } from '@mizalla/rules/dates';
 import { sortBy } from 'es-toolkit';
-import { DOUBTFUL_CONFIDENCE, electValue } from './elect-value.js';
+import { DOUBTFUL_CONFIDENCE, electValue, UNLABELLED_CEILING } from './elect-value.js';
 import { isArabic } from './fuzzy-text.js';
 import { getNumbers } from './numbers.js';
 import { getWordRuns, joinWords } from './words.js';
@@ -10,6 +10,7 @@ const DAYS_PER_YEAR = 365.25;
 const DATE_DIGIT_COUNT = 8;
 const MAX_DATE_WORDS = 4;
 const MIN_MONTH_CONFIDENCE = 0.7;
+const AMBIGUOUS_DATE_CEILING = 0.2;
 const DATE_LABELS = ['birthDate', 'expiryDate', 'otherDate'];
 
 // In years from today. No other date on a card falls in the `distinctive` range.
@@ -65,7 +66,7 @@ export function extractDate({ cells }, fieldName, today) {
     // A one-digit day or month may be a two-digit one with a digit missed.
     if (!isComplete) return DOUBTFUL_CONFIDENCE;
     if (label === fieldName) return 1;
-    return isInRange(value, distinctive) ? 0.8 : 0.2;
+    return isInRange(value, distinctive) ? UNLABELLED_CEILING : AMBIGUOUS_DATE_CEILING;
   };
 
   const votes = cells

@@ -13,6 +13,8 @@ const AGREEMENT_FACTOR = 8;
 
 /** The confidence of a value that is worth showing but must be checked by the user. */
 export const DOUBTFUL_CONFIDENCE = 0.55;
+/** The ceiling of a value that is recognised by its form alone. */
+export const UNLABELLED_CEILING = 0.8;
 
 function convertToOdds(probability) {
   return probability / (1 - probability);

@@ -1,12 +1,13 @@
 import { parseNationalId } from '@mizalla/rules/person-fields';
 import { findMakeByVin } from '@mizalla/rules/vehicle-catalogue';
 import { parseVin } from '@mizalla/rules/vehicle-fields';
-import { DOUBTFUL_CONFIDENCE, electValue } from './elect-value.js';
+import { OTHER_PERSON_LABELS } from '../vocabulary/labels.js';
+import { DOUBTFUL_CONFIDENCE, electValue, UNLABELLED_CEILING } from './elect-value.js';
 import { getNumbers } from './numbers.js';
 import { getWordRuns, joinWords } from './words.js';
 
 const SEQUENCE_NUMBER_LENGTH = 9;
-// One misreading in about ten passes a check digit.
+// About one misreading in ten passes a check digit; this doubles that as a safety margin.
 const UNDETECTED_ERROR_RATE = 0.2;
 const FAILED_CHECK_FACTOR = 0.4;
 
@@ -16,15 +17,16 @@ function applyCheckDigit(confidence, isValid) {
 
 export function extractNationalId({ cells, captionNames }) {
   const numbers = cells.flatMap(getNumbers);
+  // An unlabelled ID may be someone else's if their label was found without its number.
   const isUnaccountedFor = (label) =>
     captionNames.has(label) &&
     !numbers.some((number) => number.label === label && number.text.length > 8);
-  const unlabelledCeiling = ['employer', 'vehicleUser'].some(isUnaccountedFor)
+  const unlabelledCeiling = OTHER_PERSON_LABELS.some(isUnaccountedFor)
     ? DOUBTFUL_CONFIDENCE
-    : 0.8;
+    : UNLABELLED_CEILING;
 
   const votes = numbers
-    .filter(({ label }) => !['employer', 'vehicleUser', 'sequenceNumber'].includes(label))
+    .filter(({ label }) => ![...OTHER_PERSON_LABELS, 'sequenceNumber'].includes(label))
     .map((number) => ({ ...number, ...parseNationalId(number.text) }))
     .filter(({ value, text }) => value === text)
     .map(({ value, warning, confidence, label }) => ({

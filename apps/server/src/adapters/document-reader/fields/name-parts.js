@@ -14,6 +14,8 @@ const MIN_DECISIVE_MARGIN = 0.4;
 const MISSING_LETTER_DISCOUNT = 0.35;
 const RESPELLING_COST = 0.05;
 
+const RELIABLE_PART_CONFIDENCE = 0.9;
+
 export function isKnownPart({ text }) {
   return KNOWN_LETTERS.has(createMatchKey(text).letters);
 }
@@ -30,14 +32,12 @@ function getUnknownPartCost({ text, confidence }) {
   return Math.min(0.45 + 5 * Math.max(0.9 - confidence, 0), MAX_CORRECTION_DISTANCE);
 }
 
-function getPartConfidence({ isKnown, distance, latinSupport }, margin, engineConfidence) {
+function isReliable({ isKnown, distance, latinSupport }, margin, engineConfidence) {
+  const isExact = distance === 0;
   const isConfirmed = latinSupport > 0;
-  if (!isKnown)
-    return distance === 0 && isConfirmed && engineConfidence > 0.85 ? 0.75 : DOUBTFUL_CONFIDENCE;
-  if (distance === 0 && (isConfirmed || engineConfidence > 0.7)) return 0.95;
-  return margin >= MIN_DECISIVE_MARGIN && distance <= 0.5 + latinSupport
-    ? 0.8
-    : DOUBTFUL_CONFIDENCE;
+  if (!isKnown) return isExact && isConfirmed && engineConfidence > 0.85;
+  if (isExact && (isConfirmed || engineConfidence > 0.7)) return true;
+  return margin >= MIN_DECISIVE_MARGIN && distance <= 0.5 + latinSupport;
 }
 
 /** Chooses the name part that best explains the `observations`, the readings of one printed word. */
@@ -79,6 +79,8 @@ export function resolveNamePart(observations, latinWords) {
   return {
     text: best.text,
     isKnown: best.isKnown,
-    confidence: getPartConfidence(best, margin, engineConfidence),
+    confidence: isReliable(best, margin, engineConfidence)
+      ? RELIABLE_PART_CONFIDENCE
+      : DOUBTFUL_CONFIDENCE,
   };
 }

@@ -1,4 +1,5 @@
 import { maxBy, minBy, sortBy, sumBy } from 'es-toolkit';
+import { OTHER_PERSON_LABELS } from '../vocabulary/labels.js';
 import { DOUBTFUL_CONFIDENCE } from './elect-value.js';
 import { createMatchKey, getDistance } from './fuzzy-text.js';
 import { isSameRow } from './layout.js';
@@ -6,7 +7,6 @@ import { isKnownPart, resolveNamePart } from './name-parts.js';
 import { getLatinSupport, hasUnexplainedLatinWord } from './transliteration.js';
 import { getGap, joinWords } from './words.js';
 
-const OTHER_PERSON_LABELS = ['employer', 'vehicleUser'];
 const NON_FINAL_PARTS = ['بن', 'بنت', 'آل', 'عبد', 'أبو'];
 const LABEL_SCORE = 2.5;
 const MIN_NAME_SCORE = 1.5;

@@ -1,6 +1,6 @@
 import { convertLatinPlateLetters, parsePlateLetters } from '@mizalla/rules/plate';
 import { maxBy, sortBy, uniq } from 'es-toolkit';
-import { electValue } from './elect-value.js';
+import { electValue, UNLABELLED_CEILING } from './elect-value.js';
 import { isSameRow } from './layout.js';
 import { getNumbers } from './numbers.js';
 import { getGap, getWordRuns, isWithin, joinWords } from './words.js';
@@ -18,7 +18,6 @@ const READING_RELIABILITY = 0.95;
 const SINGLE_DIGIT_RELIABILITY = 0.6;
 // Tesseract is trained on joined words and often misreads isolated letters.
 const TESSERACT_LETTERS_CONFIDENCE = 0.2;
-const UNLABELLED_CEILING = 0.85;
 
 /** Groups cells that follow each other on a row, since a plate's parts are widely spaced. */
 function groupIntoRows(cells) {

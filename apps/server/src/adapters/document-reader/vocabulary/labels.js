@@ -80,6 +80,8 @@ export const LABELS = {
   ],
 };
 
+export const OTHER_PERSON_LABELS = ['employer', 'vehicleUser'];
+
 /** Headings, by the document kind that they name. */
 // prettier-ignore
 export const HEADINGS = {
