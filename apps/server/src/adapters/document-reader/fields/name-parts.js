@@ -32,6 +32,11 @@ function getUnknownPartCost({ text, confidence }) {
   return Math.min(0.45 + 5 * Math.max(0.9 - confidence, 0), MAX_CORRECTION_DISTANCE);
 }
 
+/** Tesseract often omits the dots of a final ي, which ends most family names that begin with ال. */
+function restoreFinalDots(text) {
+  return text.replace(/^(ال.+)ى$/, '$1ي');
+}
+
 function isReliable({ isKnown, distance, latinSupport }, margin, engineConfidence) {
   const isExact = distance === 0;
   const isConfirmed = latinSupport > 0;
@@ -77,7 +82,7 @@ export function resolveNamePart(observations, latinWords) {
   const margin = (runnerUp?.cost ?? Infinity) - best.cost;
   const engineConfidence = Math.max(...observations.map(({ confidence }) => confidence));
   return {
-    text: best.text,
+    text: best.isKnown ? best.text : restoreFinalDots(best.text),
     isKnown: best.isKnown,
     confidence: isReliable(best, margin, engineConfidence)
       ? RELIABLE_PART_CONFIDENCE

@@ -9,7 +9,7 @@ import { getGap, joinWords } from './words.js';
 
 const NON_FINAL_PARTS = ['بن', 'بنت', 'آل', 'عبد', 'أبو'];
 const LABEL_SCORE = 2.5;
-const MIN_NAME_SCORE = 1.5;
+const MIN_NAME_SCORE = 0.7;
 const MAX_READING_DISTANCE = 2.5;
 const MIN_USUAL_PART_COUNT = 3;
 

@@ -58,6 +58,17 @@ function getTesseractLetterVotes(row) {
   return uniq(values).map((value) => ({ value, confidence: TESSERACT_LETTERS_CONFIDENCE }));
 }
 
+/** Some plate letters look like digits (ا, ه, و), so a lone digit counts only as a last resort. */
+function getNumberVotes(numbers) {
+  const longerNumbers = numbers.filter(({ text }) => text.length > 1);
+  if (longerNumbers.length > 0)
+    return longerNumbers.map(({ text, confidence }) => ({ value: text, confidence }));
+  return numbers.map(({ text, confidence }) => ({
+    value: text,
+    confidence: confidence * SINGLE_DIGIT_RELIABILITY,
+  }));
+}
+
 function getRowVotes(row) {
   const isLabelled = row.some(({ label }) => label);
   const latinPlate = findLatinPlate(row);
@@ -67,13 +78,10 @@ function getRowVotes(row) {
     .flatMap(({ letterRuns }) => letterRuns)
     .filter((run) => run.text.length === LETTER_COUNT && isOutsideLatinPlate(run))
     .map(({ text, confidence }) => ({ value: [...text].reverse().join(''), confidence }));
-  const numberVotes = (isLabelled || letterVotes.length > 0 ? row : [])
+  const numbers = (isLabelled || letterVotes.length > 0 ? row : [])
     .flatMap(getNumbers)
-    .filter((number) => NUMBER_PATTERN.test(number.text) && isOutsideLatinPlate(number))
-    .map(({ text, confidence }) => ({
-      value: text,
-      confidence: confidence * (text.length > 1 ? 1 : SINGLE_DIGIT_RELIABILITY),
-    }));
+    .filter((number) => NUMBER_PATTERN.test(number.text) && isOutsideLatinPlate(number));
+  const numberVotes = getNumberVotes(numbers);
   if (isLabelled) letterVotes.push(...getTesseractLetterVotes(row));
   if (latinPlate) {
     letterVotes.push({ value: latinPlate.letters, confidence: latinPlate.confidence });
