@@ -168,7 +168,7 @@ class SummaryLayout {
 }
 
 /** Returns the PDF's bytes. `insurerLogo` is a PNG, or null. */
-export function renderPolicySummary(policy, insurerLogo) {
+export function renderPolicySummary({ policy, insurerLogo }) {
   const content = buildSummaryContent(policy);
   const pdf = new ArabicPdf({ size: 'A4', info: { Title: content.title, Author: PRODUCT_NAME } });
   const layout = new SummaryLayout(pdf, content);
