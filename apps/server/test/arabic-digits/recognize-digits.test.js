@@ -14,9 +14,13 @@ const MARGIN = 12;
 const HEIGHT = 56;
 
 /** Draws a right-to-left line in a held-out font. `transform` edits it as a sharp pipeline. */
-async function renderLine(text, { family = 'mada', transform = (image) => image } = {}) {
+async function renderLine(
+  text,
+  { family = 'mada', letterSpacing = '0px', transform = (image) => image } = {},
+) {
   const context = createCanvas(1200, HEIGHT).getContext('2d');
   context.font = `40px ${registerFamily(family)[1].arabic}`;
+  context.letterSpacing = letterSpacing;
   context.direction = 'rtl';
   context.textAlign = 'left';
   context.fillText(text, MARGIN, 40);
@@ -69,6 +73,11 @@ for (const [description, transform] of Object.entries(TRANSFORMS)) {
     assert.deepEqual(await readTexts('٢٣٠٥١٤٩٨٧٦', { transform }), ['2305149876']);
   });
 }
+
+test('reads a slash that touches ٨', async () => {
+  const options = { family: 'almarai', letterSpacing: '-3px' };
+  assert.deepEqual(await readTexts('١٣٩٨/٠٨/٢٨', options), ['1398/08/28']);
+});
 
 test('locates a number beside its label', async () => {
   const expectedEndX = (await renderLine('٢٤٥٨')).width - MARGIN;

@@ -78,8 +78,9 @@ function layOutNumber(random, { text, isSpaced }, { face, otherFace, startX }) {
   const sideBearing = random.real(0.03, 0.15);
   const letterSpacing = isSpaced
     ? random.real(0.3, 1.3)
-    : random.pick([0, 0, 1]) * random.real(-0.03, 0.25);
-  const separatorMargin = random.bool(0.1) ? random.real(0.1, 0.4) : 0;
+    : random.pick([0, 0, 1]) * random.real(-0.07, 0.22);
+  // A slash that touches ٨ or ١ resembles ٧, so negative margins are frequent.
+  const separatorMargin = random.pick([-0.22, -0.22, -0.1, 0, 0, 0.4]) * random.real(0.2, 1);
   const zeroShiftY = random.real(-0.08, 0.15);
 
   let cursorX = startX;

@@ -2,6 +2,7 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { z } from 'zod';
 import {
+  readParameters,
   WEIGHTS_URL,
   writeParameters,
 } from '../../src/adapters/document-reader/arabic-digits/weights-file.js';
@@ -12,14 +13,13 @@ import { createSimdBackend } from './simd-backend.js';
 
 const WORKER_COUNT = 2;
 const LINES_PER_WORKER = 16;
-const PEAK_LEARNING_RATE = 0.005;
 const WARMUP_STEP_COUNT = 50;
 const DECAY_FRACTION = 0.7;
 const REPORT_INTERVAL_STEPS = 100;
 
-function getLearningRate(step, stepCount) {
+function getLearningRateFactor(step, stepCount) {
   const decay = (1 - step / stepCount) / DECAY_FRACTION;
-  return PEAK_LEARNING_RATE * Math.min(step / WARMUP_STEP_COUNT, 1, decay);
+  return Math.min(step / WARMUP_STEP_COUNT, 1, decay);
 }
 
 // Workers are processes because the canvas shares one font registry between threads.
@@ -55,21 +55,25 @@ async function computeBatchGradients(workers, parameters) {
 const options = parseCommandOptions({
   seed: z.coerce.number().int().default(1),
   'step-count': z.coerce.number().int().positive().default(11_000),
+  'learning-rate': z.coerce.number().positive().default(0.005),
+  'initial-weights-file': PATH_OPTION.optional(),
   'output-file': PATH_OPTION.optional(),
 });
 const outputFile = options['output-file'] ?? WEIGHTS_URL;
-const { seed, 'step-count': stepCount } = options;
+const { seed, 'step-count': stepCount, 'initial-weights-file': initialWeightsFile } = options;
 
 const workers = await Promise.all(
   Array.from({ length: WORKER_COUNT }, (_, index) => startWorker(seed, index)),
 );
-const parameters = initializeParameters(createRandom(seed));
+const parameters = initialWeightsFile
+  ? readParameters(initialWeightsFile)
+  : initializeParameters(createRandom(seed));
 const updateParameters = createOptimizer(parameters, await createSimdBackend());
 
 let intervalLoss = 0;
 for (let step = 1; step <= stepCount; step++) {
   const { loss, gradients } = await computeBatchGradients(workers, parameters);
-  updateParameters(gradients, getLearningRate(step, stepCount));
+  updateParameters(gradients, options['learning-rate'] * getLearningRateFactor(step, stepCount));
   intervalLoss += loss;
   if (step % REPORT_INTERVAL_STEPS === 0) {
     const meanLoss = intervalLoss / (REPORT_INTERVAL_STEPS * WORKER_COUNT * LINES_PER_WORKER);
