@@ -78,12 +78,39 @@ test('a failed upload is retried three times, and then offers Retry', async ({
   await expect(app.getButton('عرض رخصة القيادة')).toBeVisible();
 });
 
+test('a stalled upload can be cancelled', async ({ app, page }) => {
+  await page.route('**/media', () => {});
+  await app.uploadDocument('license');
+  await app.pressButton('إلغاء رفع الملف');
+  await expect(app.getButton('الكاميرا، رخصة القيادة')).toBeEnabled();
+});
+
+test('a field that the reader missed is prefilled but must be checked', async ({ app, page }) => {
+  await page.route('**/extract', async (route) => {
+    const extraction = await (await route.fetch()).json();
+    delete extraction.fields.nationalId;
+    await route.fulfill({ json: extraction });
+  });
+  await app.uploadAndReadDocuments({ kinds: ['identity'] });
+  await app.pressButton('التالي');
+  await expect(app.getField('رقم الهوية أو الإقامة')).toHaveAccessibleDescription(/لم يظهر بوضوح/);
+});
+
+test('retaking an unread document keeps what was typed', async ({ app, page }) => {
+  await app.uploadDocument('license');
+  await app.fillFields({ 'تاريخ الانتهاء': '1/1/2040' });
+  await app.pressButton('استبدال، رخصة القيادة');
+  await Promise.all([page.waitForResponse('**/media'), app.uploadDocument('license')]);
+  await expect(app.getButton('استبدال، رخصة القيادة')).toBeVisible();
+  await expect(app.getField('تاريخ الانتهاء')).toHaveValue('1/1/2040');
+});
+
 test('the draft survives a restart at every step', async ({ app, page }) => {
   await app.uploadAndReadDocuments();
   await page.reload();
   await expect(page.getByText('تمت القراءة')).toHaveCount(DOCUMENT_KINDS.length);
   await app.pressButton('التالي');
-  await app.confirmDoubtfulFields();
+  await app.confirmHighlightedFields();
   await expect(app.getText('البيانات مكتملة')).toBeVisible();
   await page.reload();
   await expect(app.getText('البيانات مكتملة')).toBeVisible();
@@ -149,7 +176,7 @@ test('comprehensive cover asks for the missing value and saves it on the vehicle
 test('an expired licence warns but does not block', async ({ app }) => {
   await app.uploadAndReadDocuments();
   await app.pressButton('التالي');
-  await app.confirmDoubtfulFields();
+  await app.confirmHighlightedFields();
   await app.pressButton(/^رخصة القيادة/);
   await app
     .getDocumentCard('license')
@@ -216,7 +243,7 @@ test.describe('with a complete draft', () => {
     await expect(app.getText('تعذّر الاتصال بالخادم')).toBeVisible();
     await app.pressButton('أرسل الطلب');
 
-    await expect(app.getByRole('heading', 'أرسلنا طلبك')).toBeVisible();
+    await expect(app.getByRole('heading', 'تم إرسال طلبك')).toBeVisible();
     expect((await applicant.sendRequest('GET', '/applications')).items).toHaveLength(1);
   });
 

@@ -59,6 +59,23 @@ test('a server that does not answer leaves the cache in view, with the banner', 
   await expect(app.getText('غير متصل')).toBeVisible();
 });
 
+test('a slow reply does not reopen the live connection, which would refetch in a loop', async ({
+  app,
+  page,
+}) => {
+  let socketCount = 0;
+  page.on('websocket', () => (socketCount += 1));
+  const heldRoutes = [];
+  await page.route(API_REQUESTS, (route) => heldRoutes.push(route));
+  await page.reload();
+  await expect(app.getText('غير متصل')).toBeVisible();
+  await page.route(API_REQUESTS, (route) => route.continue());
+  await Promise.allSettled(heldRoutes.map((route) => route.continue()));
+
+  await expect(app.getText('غير متصل')).toBeHidden();
+  expect(socketCount).toBe(1);
+});
+
 test('the stored cache does not contain personal data in clear text', async ({ page }) => {
   const storedValues = await page.evaluate(() => Object.values(localStorage));
   const readableText = storedValues

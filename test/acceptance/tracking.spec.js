@@ -80,7 +80,11 @@ test('the open screen catches up after the server is killed and restarted', asyn
   await expect(app.getText('قبلنا طلبك')).toBeVisible();
 });
 
-test("reload and the browser's back button keep the place", async ({ app, page, applicant }) => {
+test("reload and the browser's back button restore the current screen", async ({
+  app,
+  page,
+  applicant,
+}) => {
   await applicant.submitApplication();
   await app.signIn(applicant.email);
   await app.openTab('طلباتي');

@@ -40,7 +40,7 @@ test.describe('from a registration photo', () => {
     await app.pressButton('إضافة مركبة');
   });
 
-  test('check 4: the built-in reader prefills the form and highlights doubtful fields', async ({
+  test('check 4: the built-in reader prefills the form and highlights low-confidence fields', async ({
     app,
     page,
     server,
@@ -93,6 +93,12 @@ test("an edit shows on the vehicle's page", async ({ app, applicant }) => {
   await expect(app.getText('٩٢٬٥٠٠ ر.س')).toBeVisible();
 });
 
+test("changing the make clears the previous make's model", async ({ app, applicant }) => {
+  await openEditForm(app, applicant);
+  await app.pickFromSheet('الماركة', 'هيونداي');
+  await expect(app.getButton('الطراز: اختر')).toBeVisible();
+});
+
 test('leaving with unsaved changes asks first', async ({ app, applicant }) => {
   await openEditForm(app, applicant);
   await app.fillFields({ 'سنة الصنع': '2019' });
@@ -113,7 +119,7 @@ test("the browser's back button also asks before discarding changes", async ({
   await openEditForm(app, applicant);
   await app.fillFields({ 'سنة الصنع': '2019' });
   await page.goBack();
-  await expect(app.getByRole('dialog', 'تخرج دون حفظ؟')).toBeVisible();
+  await expect(app.getByRole('dialog', 'هل تريد الخروج دون حفظ؟')).toBeVisible();
 });
 
 test("a VIN of the owner's other vehicle is refused on its field", async ({

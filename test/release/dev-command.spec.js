@@ -39,7 +39,8 @@ test.beforeEach(async () => {
   sandbox = await createSandbox();
 });
 
-test.afterEach(async () => {
+test.afterEach(async ({ page }) => {
+  await page.close();
   await stopProcess(devProcess);
   await sandbox.removeSandbox();
 });

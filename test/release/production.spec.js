@@ -82,7 +82,8 @@ test.describe('the production build', () => {
     await expect.poll(() => fetchStatus(`${sandbox.url}/health`), { timeout: 60_000 }).toBe(200);
   });
 
-  test.afterEach(async () => {
+  test.afterEach(async ({ page }) => {
+    await page.close();
     await stopProcess(serverProcess);
     await inbox.close();
     await sandbox.removeSandbox();

@@ -162,7 +162,7 @@ export class AppPage {
     await expect(this.page.getByText('تمت القراءة')).toHaveCount(kinds.length, { timeout: 45_000 });
   }
 
-  async confirmDoubtfulFields() {
+  async confirmHighlightedFields() {
     await expect(this.getByRole('heading', 'راجع بياناتك')).toBeVisible();
     const confirmButtons = this.getButton(/^صحيح،/);
     while ((await confirmButtons.count()) > 0) await confirmButtons.first().click();
@@ -171,7 +171,7 @@ export class AppPage {
   /** From the wizard's third step to its last. */
   async advanceToSendStep() {
     await this.pressButton('التالي');
-    await this.confirmDoubtfulFields();
+    await this.confirmHighlightedFields();
     await this.pressButton('التالي');
   }
 
@@ -183,7 +183,7 @@ export class AppPage {
   async submitDraft() {
     await this.grantSharingConsent();
     await this.pressButton('أرسل الطلب');
-    await expect(this.getByRole('heading', 'أرسلنا طلبك')).toBeVisible();
+    await expect(this.getByRole('heading', 'تم إرسال طلبك')).toBeVisible();
     return this.getText(/^APP-\w{6}$/).textContent();
   }
 

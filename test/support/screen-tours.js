@@ -97,7 +97,7 @@ async function tourWizard({ app, applicant, server }, visitState) {
   await visitState('wizard-documents-error');
   await app.pressButton('التالي');
   await visitState('wizard-review');
-  await app.confirmDoubtfulFields();
+  await app.confirmHighlightedFields();
   await app.pressButton('التالي');
   await visitState('wizard-send');
   await app.submitDraft();

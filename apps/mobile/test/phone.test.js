@@ -163,16 +163,16 @@ if (Platform.OS === 'android') {
       await pressControl('إضافة مركبة');
       await pressControl('الحرف ر');
       await pressHardwareBack();
-      expect(await screen.findByText('تخرج دون حفظ؟')).toBeOnTheScreen();
+      expect(await screen.findByText('هل تريد الخروج دون حفظ؟')).toBeOnTheScreen();
     });
 
     test('closes a dialog', async () => {
       await launchApp();
       await pressControl('حسابي', 'tab');
       await pressControl('تسجيل الخروج');
-      await screen.findByText('تسجّل الخروج؟');
+      await screen.findByText('هل تريد تسجيل الخروج؟');
       await act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
-      await waitFor(() => expect(screen.queryByText('تسجّل الخروج؟')).toBeNull());
+      await waitFor(() => expect(screen.queryByText('هل تريد تسجيل الخروج؟')).toBeNull());
     });
   });
 }

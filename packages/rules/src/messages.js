@@ -50,7 +50,7 @@ const FIELD_ERROR_MESSAGES = {
   amount_invalid: 'اكتب المبلغ بالأرقام، مثل ٨٥٬٠٠٠.',
   amount_negative: 'المبلغ لا يكون سالبًا.',
   amount_zero: 'اكتب مبلغًا أكبر من صفر.',
-  amount_fractional: 'اكتب المبلغ بالريالات الصحيحة، دون هللات.',
+  amount_fractional: 'اكتب المبلغ بالريال دون هللات.',
   amount_ambiguous: 'لم يتضح هل الفاصلة للآلاف أم للهللات. اكتب المبلغ دون فواصل.',
   amount_too_large: 'المبلغ كبير جدًا. الحد الأقصى مليون ريال.',
   vehicle_value_too_large: 'القيمة كبيرة جدًا. الحد الأقصى ٢٠ مليون ريال.',

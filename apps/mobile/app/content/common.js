@@ -2,6 +2,7 @@
 export const DEVICE_ERROR_MESSAGES = {
   camera_denied: 'لم تسمح باستخدام الكاميرا. اختر من الصور، أو اسمح بها من الإعدادات.',
   heic_unsupported: 'تعذّر فتح صورة HEIC على هذا الجهاز. اختر صورة JPEG أو PNG.',
+  conversion_failed: 'تعذّر تجهيز الصورة على هذا الجهاز. اختر صورة أصغر أو أعد التصوير.',
   file_unavailable: 'انقطع الرفع ولم يعد الملف متاحًا. اختره مرة أخرى.',
   insurance_type_required: 'اختر نوع التأمين للمتابعة.',
 };
@@ -29,7 +30,7 @@ export default {
     searchOrType: 'ابحث أو اكتب اسمًا آخر',
     useTypedValue: 'استخدم «%{value}»',
     copied: 'تم النسخ',
-    copiedInstead: 'لا يوجد تطبيق مناسب على جهازك، فنسخناه لك',
+    copiedInstead: 'لا يوجد تطبيق مناسب على جهازك، فنسخنا لك بيانات التواصل',
     copyValue: 'نسخ %{label}: %{value}',
     editValue: 'تعديل %{label}: %{value}',
     labelWithCount: '%{label} (%{n})',
@@ -38,7 +39,7 @@ export default {
     offlineSince: 'غير متصل. آخر تحديث %{date}، %{time}',
     needsConnection: 'تحتاج هذه الخطوة إلى اتصال بالإنترنت.',
     fixFields: 'صحّح الحقول المحددة بالأحمر للمتابعة.',
-    unsavedTitle: 'تخرج دون حفظ؟',
+    unsavedTitle: 'هل تريد الخروج دون حفظ؟',
     unsavedMessage: 'ستفقد ما كتبته في هذه الصفحة.',
     unsavedConfirm: 'اخرج دون حفظ',
     unsavedCancel: 'تابع التعديل',

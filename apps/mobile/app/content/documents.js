@@ -16,7 +16,7 @@ export default {
       done: 'تمت القراءة',
       reused: 'محفوظة',
       unread: 'إدخال يدوي',
-      failed: 'لم نقرأها',
+      failed: 'تعذّرت القراءة',
     },
     unread: 'اكتب البيانات بنفسك، أو وافق على القراءة الآلية لنملأها لك.',
     failures: {
@@ -36,7 +36,7 @@ export default {
     sources: { camera: 'الكاميرا', gallery: 'الصور', file: 'ملف' },
     progress: 'نرفع الملف، %{percentage}٪',
     failed: 'تعذّر رفع الملف. تحقق من اتصالك ثم أعد المحاولة.',
-    dismiss: 'تجاهل هذا الملف',
+    dismiss: 'إلغاء رفع الملف',
     offline: 'رفع الملفات يحتاج إلى اتصال بالإنترنت.',
   },
   viewer: {

@@ -14,6 +14,9 @@ export default {
     previousRejection: 'سبب رفض طلبك السابق: %{reason}',
 
     vehicleTitle: 'أي مركبة تريد تأمينها؟',
+    changeVehicleTitle: 'هل تريد تغيير المركبة؟',
+    changeVehicleMessage: 'سنزيل من الطلب استمارة المركبة السابقة، وتبقى الرخصة والهوية.',
+    changeVehicleConfirm: 'غيّر المركبة',
     chooseVehicle: 'اختر مركبة للمتابعة',
 
     typeTitle: 'أي تأمين يناسبك؟',
@@ -62,7 +65,7 @@ export default {
     submitOffline: 'الإرسال يحتاج إلى اتصال بالإنترنت. مسودتك محفوظة.',
     submit: 'أرسل الطلب',
 
-    sentTitle: 'أرسلنا طلبك',
+    sentTitle: 'تم إرسال طلبك',
     sentMessage: 'طلبك الآن قيد المراجعة، وسنبلغك بالقرار هنا وعلى بريدك.',
     track: 'تابع الطلب',
     backToApplications: 'العودة إلى طلباتي',
@@ -71,7 +74,7 @@ export default {
     continue: 'أكمل طلبك',
     progress: '%{vehicle}، عند خطوة %{step}',
     discard: 'حذف المسودة',
-    discardTitle: 'تحذف المسودة؟',
+    discardTitle: 'هل تريد حذف المسودة؟',
     discardMessage: 'ستفقد ما أدخلته في هذا الطلب. لن تتأثر طلباتك المرسلة.',
     discardConfirm: 'احذف المسودة',
     replaceTitle: 'لديك طلب لم يكتمل',

@@ -3,6 +3,7 @@ import { Platform, StyleSheet } from 'react-native';
 import Spinner from '../components/base/Spinner/Spinner';
 import { ReducedMotionContext } from '../components/contexts';
 import ErrorBoundary from '../components/feedback/ErrorBoundary';
+import { useCrashRecovery } from '../hooks/session/useCrashRecovery';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useSession } from '../hooks/useStoreValues';
 import PrivacyNoticeScreen from '../screens/account/PrivacyNoticeScreen';
@@ -25,7 +26,7 @@ const SIGNED_OUT_SCREENS = {
 const EXPIRED_SESSION_STATE = { routes: [{ name: ROUTES.welcome }, { name: ROUTES.signIn }] };
 
 // A phone remounts at its first screen. A browser would reopen the address that failed.
-function leaveFailedAddress() {
+function resetBrowserUrl() {
   if (Platform.OS === 'web') window.location.assign('/');
 }
 
@@ -44,6 +45,7 @@ const SignedOutNavigator = ({ isSessionExpired }) => (
 
 const RootNavigator = () => {
   const { status, user, expiredEmail } = useSession();
+  const prepareRecovery = useCrashRecovery();
   const isMotionReduced = useReducedMotion();
   const [navigationStatesByUserId] = useState(() => new Map());
 
@@ -55,9 +57,10 @@ const RootNavigator = () => {
   return (
     <ReducedMotionContext value={isMotionReduced}>
       <ErrorBoundary
+        onError={prepareRecovery}
         onReset={() => {
           navigationStatesByUserId.clear();
-          leaveFailedAddress();
+          resetBrowserUrl();
         }}
       >
         {status === 'signedOut' && (

@@ -1,6 +1,7 @@
 import { useNavigationContainerRef } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { ConnectionContext, ImageLoaderContext } from '../components/contexts';
+import AppSwitcherCover from '../components/layout/AppSwitcherCover';
 import { usePushDelivery } from '../hooks/notifications/usePushDelivery';
 import { useBackgroundSync } from '../hooks/session/useBackgroundSync';
 import { useConnectionMonitor } from '../hooks/session/useConnectionMonitor';
@@ -109,6 +110,7 @@ const SignedInNavigator = ({ getInitialState, onStateChange }) => {
           onStateChange={onStateChange}
         />
         {isReady && <PushHost navigationRef={navigationRef} />}
+        <AppSwitcherCover />
       </ImageLoaderContext>
     </ConnectionContext>
   );

@@ -13,7 +13,7 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: C
 const DOCUMENT_TITLE = { formatter: () => getText('common.appName') };
 
 /** A right-to-left navigation container around one stack. `screens` maps route names to components. */
-const StackContainer = ({ screens, initialRouteName, onReady, ...containerProps }) => {
+const StackContainer = ({ screens, onReady, ...containerProps }) => {
   const isMotionReduced = useContext(ReducedMotionContext);
   const screenOptions = {
     headerShown: false,
@@ -35,7 +35,7 @@ const StackContainer = ({ screens, initialRouteName, onReady, ...containerProps 
       onReady={handleReady}
       {...containerProps}
     >
-      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={screenOptions}>
+      <Stack.Navigator screenOptions={screenOptions}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { ROUTES, WIZARD_STEPS } from './routes';
 
-// Paths give the web app its addresses, so that reload and the browser's back button keep the place.
+// Paths give the web app its addresses, so that reload and the browser's back button restore the current screen.
 const createLinking = (config) => ({
   enabled: Platform.OS === 'web',
   prefixes: [],

@@ -3,7 +3,7 @@ import { downloadBytes } from './requestHelpers';
 const PUBLIC = { isPublic: true };
 
 // Signing out aborts every other request.
-const NOT_ABORTABLE = { signal: undefined };
+const NOT_ABORTABLE = { isAbortable: false };
 
 export const checkHealth = (http) => http.get('/health', PUBLIC);
 export const requestSignInCode = (http, email) => http.post('/auth/email-code', { email }, PUBLIC);

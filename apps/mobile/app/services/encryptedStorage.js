@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { clearCachedBytes, readCachedBytes, writeCachedBytes } from './binaryCache';
+import { logHandledError } from './diagnostics';
 import { deleteSecret, readSecret, writeSecret } from './secretStore';
 import { createStorageCipher } from './storageCipher';
 
@@ -19,7 +20,10 @@ export function createEncryptedStorage() {
 
   // Operations run in call order, so that a slow write cannot land after a clear.
   function enqueueOperation(operation) {
-    lastOperation = lastOperation.then(operation).catch(() => null);
+    lastOperation = lastOperation.then(operation).catch((error) => {
+      logHandledError('Storage operation', error);
+      return null;
+    });
     return lastOperation;
   }
 

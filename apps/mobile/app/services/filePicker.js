@@ -1,3 +1,4 @@
+import { MAX_VEHICLE_PHOTO_COUNT } from '@mizalla/rules/constants';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
@@ -23,6 +24,7 @@ function pickFromGallery(isMultiple) {
   return ImagePicker.launchImageLibraryAsync({
     mediaTypes: ['images'],
     allowsMultipleSelection: isMultiple,
+    selectionLimit: MAX_VEHICLE_PHOTO_COUNT,
   });
 }
 

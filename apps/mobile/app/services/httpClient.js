@@ -19,7 +19,7 @@ function createResponseError({ status, data, headers }) {
 
 export function createHttpClient({ apiUrl, getToken, onUnauthenticated, onReachabilityChange }) {
   const client = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
-  let abortController = new AbortController();
+  const pendingRequests = new Set();
 
   function convertFailure(error, isQuery) {
     if (axios.isCancel(error)) return new ServiceError('aborted');
@@ -32,7 +32,13 @@ export function createHttpClient({ apiUrl, getToken, onUnauthenticated, onReacha
     return createResponseError(error.response);
   }
 
-  async function sendRequest({ isPublic = false, requestId, headers, ...config }) {
+  async function sendRequest({
+    isPublic = false,
+    isAbortable = true,
+    requestId,
+    headers,
+    ...config
+  }) {
     const token = getToken();
     if (!token && !isPublic) throw new ServiceError('aborted');
 
@@ -41,9 +47,11 @@ export function createHttpClient({ apiUrl, getToken, onUnauthenticated, onReacha
     const slowResponseTimer = isQuery
       ? setTimeout(onReachabilityChange, SLOW_RESPONSE_THRESHOLD_MS, false)
       : undefined;
+    const request = { requestId, abortController: new AbortController() };
+    if (isAbortable) pendingRequests.add(request);
     try {
       const response = await client.request({
-        signal: abortController.signal,
+        signal: request.abortController.signal,
         headers: {
           Authorization: isPublic ? undefined : `Bearer ${token}`,
           'Idempotency-Key': requestId,
@@ -57,6 +65,7 @@ export function createHttpClient({ apiUrl, getToken, onUnauthenticated, onReacha
       throw convertFailure(error, isQuery);
     } finally {
       clearTimeout(slowResponseTimer);
+      pendingRequests.delete(request);
     }
   }
 
@@ -65,9 +74,10 @@ export function createHttpClient({ apiUrl, getToken, onUnauthenticated, onReacha
     post: (url, data = {}, options) => sendRequest({ method: 'post', url, data, ...options }),
     put: (url, data) => sendRequest({ method: 'put', url, data }),
     delete: (url) => sendRequest({ method: 'delete', url }),
-    abortRequests() {
-      abortController.abort();
-      abortController = new AbortController();
+    abortRequests(predicate = () => true) {
+      [...pendingRequests]
+        .filter(predicate)
+        .forEach(({ abortController }) => abortController.abort());
     },
   };
 }

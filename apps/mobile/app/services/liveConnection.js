@@ -3,7 +3,7 @@ const HEARTBEAT_INTERVAL_MS = 20_000;
 const INITIAL_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 15_000;
 
-/** Keeps the /live WebSocket open, reconnecting with backoff. Returns a function that closes it. */
+/** Keeps the /live WebSocket open, reconnecting with backoff. */
 export function openLiveConnection({ apiUrl, token, onMessage, onDisconnect, onUnauthenticated }) {
   let socket;
   let reconnectTimer;
@@ -13,6 +13,7 @@ export function openLiveConnection({ apiUrl, token, onMessage, onDisconnect, onU
 
   function closeSocket() {
     clearTimeout(reconnectTimer);
+    reconnectTimer = null;
     clearInterval(heartbeatTimer);
     socket.onclose = null;
     socket.close();
@@ -34,6 +35,7 @@ export function openLiveConnection({ apiUrl, token, onMessage, onDisconnect, onU
   }
 
   function openSocket() {
+    reconnectTimer = null;
     isAwaitingReply = true;
     heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
     socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/live`);
@@ -47,6 +49,12 @@ export function openLiveConnection({ apiUrl, token, onMessage, onDisconnect, onU
       code === SESSION_ENDED_CLOSE_CODE ? onUnauthenticated() : scheduleReconnect();
   }
 
+  function skipReconnectDelay() {
+    if (reconnectTimer === null) return;
+    clearTimeout(reconnectTimer);
+    openSocket();
+  }
+
   openSocket();
-  return closeSocket;
+  return { closeConnection: closeSocket, skipReconnectDelay };
 }

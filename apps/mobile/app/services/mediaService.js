@@ -1,14 +1,15 @@
 import { EXTRACTION_TIMEOUT_MS } from '@mizalla/rules/constants';
 import { createFormPart } from './localFiles';
 import { TRANSFER_TIMEOUT_MS } from './requestHelpers';
-import { isTransientError } from './serviceError';
+import { isTransientError, ServiceError } from './serviceError';
 
 const UPLOAD_RETRY_DELAYS_MS = [500, 1000, 2000];
 const EXTRACTION_RESPONSE_MARGIN_MS = 5000;
 
 const waitFor = (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs));
 
-async function postMedia(http, { kind, vehicleId, file, requestId, onProgress }) {
+async function postMedia(http, { kind, vehicleId, file, requestId, onProgress, isDiscarded }) {
+  if (isDiscarded()) throw new ServiceError('aborted');
   const form = new FormData();
   form.append('kind', kind);
   if (vehicleId) form.append('vehicleId', vehicleId);

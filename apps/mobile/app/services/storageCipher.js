@@ -21,7 +21,10 @@ export function createStorageCipher() {
     },
     async decryptBytes(bytes) {
       key ??= await loadOrCreateKey();
-      return aesDecryptAsync(AESSealedData.fromCombined(bytes), key);
+      const sealedData = AESSealedData.fromCombined(bytes);
+      const plaintext = await aesDecryptAsync(sealedData, key);
+      // Before Android 10, the result is padded with one zero byte for each byte of the tag.
+      return plaintext.subarray(0, bytes.length - sealedData.ivSize - sealedData.tagSize);
     },
     async deleteKey() {
       key = null;

@@ -1,5 +1,6 @@
 import { MAX_FILE_BYTES } from '@mizalla/rules/constants';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { logHandledError } from './diagnostics';
 import { detectMimeType, isJpegComplete } from './fileFormats';
 import { deletePickedFile, readFileBytes } from './localFiles';
 import { ServiceError } from './serviceError';
@@ -10,7 +11,7 @@ const RESIZE_THRESHOLD_BYTES = 1024 * 1024;
 const MAX_EDGE_PIXELS = 2400;
 const JPEG_QUALITY = 0.85;
 
-let lastConversion = Promise.resolve();
+let lastPreparation = Promise.resolve();
 
 async function convertToJpeg(uri) {
   const context = ImageManipulator.manipulate(uri);
@@ -20,12 +21,6 @@ async function convertToJpeg(uri) {
   const result = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   [original, resized, context].forEach((nativeObject) => nativeObject.release());
   return result.uri;
-}
-
-// One at a time: eight decoded photos at once would exhaust a cheap phone's memory.
-function enqueueConversion(uri) {
-  lastConversion = lastConversion.then(() => convertToJpeg(uri)).catch(() => null);
-  return lastConversion;
 }
 
 function findFileError(bytes, mimeType, kind) {
@@ -38,8 +33,7 @@ function findFileError(bytes, mimeType, kind) {
   return null;
 }
 
-/** Validates a picked file, resizes a large photo and converts HEIC. Resolves to `{uri, mimeType}`. */
-export async function prepareUpload({ uri, sizeBytes }, kind) {
+async function prepareFile({ uri, sizeBytes }, kind) {
   if (sizeBytes > MAX_SOURCE_PHOTO_BYTES) throw new ServiceError('file_too_large');
   const bytes = await readFileBytes(uri);
 
@@ -50,8 +44,18 @@ export async function prepareUpload({ uri, sizeBytes }, kind) {
   const isLargeJpeg = mimeType === 'image/jpeg' && bytes.length > RESIZE_THRESHOLD_BYTES;
   if (!isLargeJpeg && mimeType !== 'image/heic') return { uri, mimeType };
 
-  const convertedUri = await enqueueConversion(uri);
-  if (!convertedUri) throw new ServiceError(isLargeJpeg ? 'file_corrupt' : 'heic_unsupported');
+  const convertedUri = await convertToJpeg(uri).catch((error) => {
+    logHandledError('Image conversion', error);
+    throw new ServiceError(isLargeJpeg ? 'conversion_failed' : 'heic_unsupported');
+  });
   deletePickedFile(uri);
   return { uri: convertedUri, mimeType: 'image/jpeg' };
+}
+
+/** Validates a picked file, resizes a large photo and converts HEIC. Resolves to `{uri, mimeType}`. */
+export function prepareUpload(pickedFile, kind) {
+  // One at a time: eight decoded photos at once would exhaust a low-end phone's memory.
+  const preparation = lastPreparation.then(() => prepareFile(pickedFile, kind));
+  lastPreparation = Promise.allSettled([preparation]);
+  return preparation;
 }

@@ -8,6 +8,7 @@ import { endSession } from './sessionSlice';
  * @property {object} media
  * @property {{status: 'unread'|'pending'|'done'|'failed'|'reused', fields: object, error?: string}} extraction
  * @property {Object<string, string>} typedFields Edited or confirmed values, as typed.
+ * @property {Object<string, string>} [previousTypedFields] Those of the file that this one replaced.
  */
 
 export const draftSlice = createSlice({
@@ -33,6 +34,10 @@ export const draftSlice = createSlice({
         media,
         extraction: { status: 'unread', fields: {} },
         typedFields: {},
+        previousTypedFields: {
+          ...draft.documents[kind]?.previousTypedFields,
+          ...draft.documents[kind]?.typedFields,
+        },
       };
     },
 

@@ -25,7 +25,7 @@ export const createDraft =
     reusedDocuments.forEach((document) => dispatch(reuseDocument(document)));
   };
 
-const readDocument =
+const runExtraction =
   (kind, mediaId) =>
   async (dispatch, getState, { http }) => {
     const saveExtraction = (extraction) => dispatch(setExtraction({ kind, mediaId, extraction }));
@@ -35,11 +35,11 @@ const readDocument =
   };
 
 /** Reads, concurrently, the draft's documents whose extraction has `status`. */
-export const readDraftDocuments =
+export const extractDraftDocuments =
   ({ status, kind: onlyKind }) =>
   (dispatch, getState) => {
     for (const [kind, { media, extraction }] of Object.entries(getState().draft?.documents ?? {})) {
       if (extraction.status === status && (!onlyKind || kind === onlyKind))
-        dispatch(readDocument(kind, media.id));
+        dispatch(runExtraction(kind, media.id));
     }
   };

@@ -44,6 +44,10 @@ export function persistChanges(store, storage) {
   });
 }
 
+export function discardStoredLists(storage) {
+  PERSISTED_ENDPOINT_NAMES.forEach((name) => storage.writeEntry(name, null));
+}
+
 export const readStoredUser = (storage) => storage.readEntry('user');
 
 export const restoreStoredState =

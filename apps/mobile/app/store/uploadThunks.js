@@ -1,12 +1,12 @@
 import { pickFiles, recoverPickedFiles } from '../services/filePicker';
-import { deletePickedFile } from '../services/localFiles';
+import { deletePickedFile, deletePickedFiles } from '../services/localFiles';
 import { uploadMedia } from '../services/mediaService';
 import { createRequestId } from '../services/requestId';
 import { serializeError } from '../services/serviceError';
 import { prepareUpload } from '../services/uploadPreparation';
 import { api } from './api';
 import { attachDocument } from './draftSlice';
-import { readDraftDocuments } from './draftThunks';
+import { extractDraftDocuments } from './draftThunks';
 import {
   addUpload,
   isSameTarget,
@@ -18,20 +18,23 @@ import {
 
 const findUpload = (state, id) => state.uploads.items.find((upload) => upload.id === id);
 
-/** Forgets the uploads that match `predicate`, and deletes their local files. */
-export const discardUploads = (predicate) => (dispatch, getState) => {
-  for (const { id, file } of getState().uploads.items.filter(predicate)) {
-    dispatch(removeUpload(id));
-    deletePickedFile(file.uri);
-  }
-};
+/** Aborts and removes the uploads that match `predicate`, and deletes their local files. */
+export const discardUploads =
+  (predicate) =>
+  (dispatch, getState, { http }) => {
+    for (const { id, file } of getState().uploads.items.filter(predicate)) {
+      http.abortRequests(({ requestId }) => requestId === id);
+      dispatch(removeUpload(id));
+      deletePickedFile(file.uri);
+    }
+  };
 
 const deliverMedia =
   ({ scope, kind, vehicleId }, media) =>
   (dispatch) => {
     if (scope === 'draft') {
       dispatch(attachDocument({ kind, media }));
-      dispatch(readDraftDocuments({ status: 'unread', kind }));
+      dispatch(extractDraftDocuments({ status: 'unread', kind }));
     }
     if (scope === 'vehicle') {
       // Patched before the refetch, so that the file does not vanish between upload and response.
@@ -52,6 +55,7 @@ export const runUpload =
   (id) =>
   async (dispatch, getState, { http }) => {
     const { target, file: pickedFile } = findUpload(getState(), id);
+    const isDiscarded = () => !findUpload(getState(), id);
     const onProgress = (progress) => dispatch(setUploadProgress({ id, progress }));
     dispatch(updateUpload({ id, error: null }));
     onProgress(0);
@@ -60,8 +64,15 @@ export const runUpload =
       // A retry must send the same bytes under its request id, so a file is prepared only once.
       const file = pickedFile.mimeType ? pickedFile : await prepareUpload(pickedFile, target.kind);
       dispatch(updateUpload({ id, file }));
-      const media = await uploadMedia(http, { ...target, file, requestId: id, onProgress });
-      if (!findUpload(getState(), id)) return null;
+      if (isDiscarded()) deletePickedFile(file.uri);
+      const media = await uploadMedia(http, {
+        ...target,
+        file,
+        requestId: id,
+        onProgress,
+        isDiscarded,
+      });
+      if (isDiscarded()) return null;
 
       dispatch(deliverMedia(target, media));
       dispatch(discardUploads((upload) => upload.id === id));
@@ -102,11 +113,14 @@ export const resumeInterruptedWork = () => async (dispatch, getState) => {
   // An unsaved vehicle form does not survive a restart, so nothing would receive its file.
   const isResumable = (target) => target.scope !== 'vehicleForm';
   dispatch(discardUploads(({ target }) => !isResumable(target)));
-  dispatch(readDraftDocuments({ status: 'pending' }));
+  dispatch(extractDraftDocuments({ status: 'pending' }));
 
   const { items, pickerTarget } = getState().uploads;
   items.forEach(({ id }) => dispatch(runUpload(id)));
-  if (!pickerTarget) return;
   dispatch(setPickerTarget(null));
-  if (isResumable(pickerTarget)) dispatch(startUploads(await recoverPickedFiles(), pickerTarget));
+  if (pickerTarget && isResumable(pickerTarget)) {
+    dispatch(startUploads(await recoverPickedFiles(), pickerTarget));
+  } else if (items.length === 0) {
+    await deletePickedFiles();
+  }
 };

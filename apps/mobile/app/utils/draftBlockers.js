@@ -8,12 +8,12 @@ import { formatDocumentNames } from './labels';
 export const needsVehicleValue = ({ draft, vehicle }) =>
   draft.type === 'comprehensive' && !vehicle.valueSar;
 
-export const countPendingFields = (documents) =>
+const countPendingFields = (documents) =>
   documents.reduce((count, document) => count + document.pendingFieldCount, 0);
 
 function findTermsErrorCode({ draft, vehicle, requestedStart, today }) {
   if (!draft.type) return 'insurance_type_required';
-  // After a lost reply the open application may be this draft's own; resending it finds out.
+  // After a lost reply the open application may be this draft's own; the idempotency key resolves that.
   const isAlreadyOpen = vehicle.openApplications.some(({ type }) => type === draft.type);
   if (isAlreadyOpen && !draft.isAwaitingReply) return 'application_already_open';
   if (needsVehicleValue({ draft, vehicle }) && parseVehicleValue(draft.valueSar).error)

@@ -9,7 +9,7 @@ import { formatFieldValue } from './fieldValues';
 /** Resolves each field of a draft document: typed text, else the extraction, else known facts. */
 export function describeDraftDocument(
   kind,
-  { media, extraction, typedFields },
+  { media, extraction, typedFields, previousTypedFields = {} },
   { profile, vehicle, today },
 ) {
   const defaultValues = getDefaultDocumentFields(kind, { profile, vehicle });
@@ -17,8 +17,14 @@ export function describeDraftDocument(
   const fields = Object.entries(DOCUMENT_FIELDS[kind]).map(
     ([key, { parseInput, isRequired = false }]) => {
       const extractedField = extraction.fields[key];
-      const initialText = formatFieldValue(key, extractedField?.value ?? defaultValues[key]);
-      const hasLowConfidence = Boolean(extractedField) && isLowConfidence(extractedField);
+      const fallbackText = previousTypedFields[key] ?? formatFieldValue(key, defaultValues[key]);
+      const initialText = extractedField
+        ? formatFieldValue(key, extractedField.value)
+        : fallbackText;
+      // A fallback must not pass for a value that was read from the document.
+      const isUnverified = extractedField
+        ? isLowConfidence(extractedField)
+        : extraction.status === 'done' && fallbackText !== '';
       const text = typedFields[key] ?? initialText;
       const { value, error } = parseInput(text, { today });
       return {
@@ -27,9 +33,9 @@ export function describeDraftDocument(
         value,
         isRequired,
         errorCode: error === 'required' && !isRequired ? undefined : error,
-        needsCheck: hasLowConfidence && !(key in typedFields),
+        needsCheck: isUnverified && !(key in typedFields),
         // Independent of typing, so that cards do not move or close while the user edits them.
-        wasDoubtful: hasLowConfidence || (isRequired && initialText === ''),
+        neededReview: isUnverified || (isRequired && initialText === ''),
       };
     },
   );
@@ -39,8 +45,8 @@ export function describeDraftDocument(
     media,
     extraction,
     fields,
-    isTypedByHand: extraction.status === 'unread' || extraction.status === 'failed',
-    wasDoubtful: fields.some((field) => field.wasDoubtful),
+    needsManualEntry: extraction.status === 'unread' || extraction.status === 'failed',
+    neededReview: fields.some((field) => field.neededReview),
     pendingFieldCount: fields.filter((field) => field.errorCode || field.needsCheck).length,
   };
 }
@@ -65,5 +71,5 @@ export function findDraftWarnings({ documents, profile, vehicle, requestedStart,
   });
 }
 
-export const sortDoubtfulFirst = (items) =>
-  [...items].sort((first, second) => Number(second.wasDoubtful) - Number(first.wasDoubtful));
+export const sortByReviewNeed = (items) =>
+  [...items].sort((first, second) => Number(second.neededReview) - Number(first.neededReview));

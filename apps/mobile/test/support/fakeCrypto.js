@@ -1,4 +1,5 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import { Platform } from 'react-native';
 
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
@@ -17,7 +18,7 @@ export const AESSealedData = {
     // Android's native module accepts only bytes here, although the typings also allow base64.
     if (typeof bytes === 'string')
       throw new TypeError('fromCombined expects bytes, received a string');
-    return Buffer.from(bytes);
+    return { combined: Buffer.from(bytes), ivSize: NONCE_BYTES, tagSize: TAG_BYTES };
   },
 };
 
@@ -33,10 +34,16 @@ export async function aesEncryptAsync(plaintext, key) {
   return { combined: async () => new Uint8Array(combined) };
 }
 
-export async function aesDecryptAsync(combined, key) {
+export async function aesDecryptAsync({ combined }, key) {
+  // Android before version 10 returns its whole output buffer.
+  const padding = Buffer.alloc(Platform.OS === 'android' ? TAG_BYTES : 0);
   const decipher = createDecipheriv('aes-256-gcm', key.bytes, combined.subarray(0, NONCE_BYTES));
   decipher.setAuthTag(combined.subarray(-TAG_BYTES));
   return new Uint8Array(
-    Buffer.concat([decipher.update(combined.subarray(NONCE_BYTES, -TAG_BYTES)), decipher.final()]),
+    Buffer.concat([
+      decipher.update(combined.subarray(NONCE_BYTES, -TAG_BYTES)),
+      decipher.final(),
+      padding,
+    ]),
   );
 }

@@ -4,6 +4,7 @@ import AppText from '../base/AppText/AppText';
 import Icon from '../base/Icon/Icon';
 import Row from '../base/Row/Row';
 import Touchable from '../base/Touchable/Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS = {
   neutral: 'info',
@@ -22,6 +23,7 @@ const Banner = ({
   onPress,
   style,
 }) => {
+  useAnnouncement(tone === 'danger' && text);
   const { tint, color } = TONES[tone];
   const bannerStyle = [styles.banner, { backgroundColor: tint }, style];
   const content = (

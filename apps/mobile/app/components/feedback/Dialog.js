@@ -23,7 +23,7 @@ const Dialog = ({
   onCancel = onClose,
 }) => (
   <ModalFrame isVisible={isVisible} label={title} onClose={onClose} style={styles.dialog}>
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <IconWell
         icon={icon}
         size={48}

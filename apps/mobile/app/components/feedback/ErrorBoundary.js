@@ -11,6 +11,10 @@ class ErrorBoundary extends Component {
     return { hasError: true };
   }
 
+  componentDidCatch() {
+    this.props.onError();
+  }
+
   resetError = () => {
     this.props.onReset();
     this.setState({ hasError: false });

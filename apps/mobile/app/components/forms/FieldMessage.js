@@ -3,9 +3,11 @@ import AppText from '../base/AppText/AppText';
 import Button from '../base/Button/Button';
 import Column from '../base/Column/Column';
 import Row from '../base/Row/Row';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 
 /** The one line under a field: its error, else the request to check it, a warning or a hint. */
 const FieldMessage = ({ messageId, label, error, needsCheck, warning, hint, onConfirm }) => {
+  useAnnouncement(error);
   if (error) {
     return (
       <AppText id={messageId} role="alert" aria-live="polite" variant="caption" color="danger">

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { getText } from '../../content';
 import AppText from '../base/AppText/AppText';
@@ -27,6 +27,9 @@ const SheetField = ({
     Keyboard.dismiss();
     setIsOpen(true);
   };
+  // A form focuses its first invalid field, which may be scrolled out of view.
+  useImperativeHandle(ref, () => ({ focus: openSheet }));
+
   const selectValue = (value) => {
     setIsOpen(false);
     onChange(value);
@@ -35,7 +38,6 @@ const SheetField = ({
   return (
     <FieldFrame label={label} {...frameProps}>
       <Touchable
-        ref={ref}
         aria-label={`${label}: ${text}`}
         onPress={openSheet}
         style={getFieldBoxStyle(frameProps)}

@@ -10,7 +10,7 @@ const DIGITS = { inputMode: 'numeric', direction: 'ltr' };
 const MONEY = { ...DIGITS, suffix: getText('fields.currency') };
 const LATIN_CODE = {
   autoCapitalize: 'characters',
-  keyboardType: 'ascii-capable',
+  keyboardType: Platform.select({ ios: 'ascii-capable', android: 'visible-password' }),
   direction: 'ltr',
 };
 const DATE = {

@@ -3,10 +3,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, SPACING } from '../../design-system/tokens';
 import AppText from '../base/AppText/AppText';
 import Column from '../base/Column/Column';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 
 /** Shows one status line above its buttons: `error`, else `warning`, else `note`. */
 const Footer = ({ note, warning, error, children }) => {
   const insets = useSafeAreaInsets();
+  useAnnouncement(error);
   const status = [
     { text: error, color: 'danger', role: 'alert' },
     { text: warning, color: 'warning', role: 'status' },

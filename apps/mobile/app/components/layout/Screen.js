@@ -9,6 +9,8 @@ const Screen = ({ header, footer, background = 'canvas', isFullWidth = false, ch
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, so the footer's inset may slide under it.
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.screen, { backgroundColor: COLORS[background], paddingTop: insets.top }]}
     >
       <View role="main" style={[styles.column, !isFullWidth && styles.narrow]}>

@@ -1,29 +1,24 @@
-import { StyleSheet, View } from 'react-native';
-import { getText } from '../../content';
-import { COLORS, RADII, SIZES, SPACING } from '../../design-system/tokens';
-import AppText from '../base/AppText/AppText';
-import IconButton from '../base/IconButton/IconButton';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { RADII, SIZES } from '../../design-system/tokens';
 import ModalFrame from '../base/ModalFrame/ModalFrame';
-import Row from '../base/Row/Row';
+import SheetHeader from './SheetHeader';
 
-const Sheet = ({ isVisible, title, isTall = false, onClose, children }) => (
-  <ModalFrame
-    isVisible={isVisible}
-    label={title}
-    isBottomAligned
-    onClose={onClose}
-    style={[styles.sheet, isTall && styles.tall]}
-  >
-    <View style={styles.handle} />
-    <Row style={styles.header}>
-      <AppText role="heading" variant="section" style={styles.title}>
-        {title}
-      </AppText>
-      <IconButton icon="close" label={getText('common.close')} onPress={onClose} />
-    </Row>
-    {children}
-  </ModalFrame>
-);
+/** A bottom sheet on a phone, and a centred panel at desktop width. */
+const Sheet = ({ isVisible, title, isTall = false, onClose, children }) => {
+  const isWide = useWindowDimensions().width >= SIZES.deskMinWidth;
+  return (
+    <ModalFrame
+      isVisible={isVisible}
+      label={title}
+      isBottomAligned={!isWide}
+      onClose={onClose}
+      style={[styles.sheet, isWide && styles.centered, isTall && styles.tall]}
+    >
+      <SheetHeader title={title} onClose={onClose} />
+      {children}
+    </ModalFrame>
+  );
+};
 
 const styles = StyleSheet.create({
   sheet: {
@@ -31,17 +26,8 @@ const styles = StyleSheet.create({
     borderTopStartRadius: RADII.sheet,
     borderTopEndRadius: RADII.sheet,
   },
+  centered: { borderRadius: RADII.sheet, overflow: 'hidden' },
   tall: { height: '90%' },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    marginTop: SPACING.xs,
-    borderRadius: RADII.pill,
-    backgroundColor: COLORS.line,
-  },
-  header: { paddingStart: SPACING.md, paddingEnd: SPACING.xs, paddingVertical: SPACING.xxs },
-  title: { flex: 1 },
 });
 
 export default Sheet;

@@ -35,6 +35,7 @@ const ImagePane = ({ source, cachedSource, label, onSwipe, onOpenFullSize }) => 
           onSwipe={onSwipe}
         >
           <RemoteImage
+            isZoomable
             source={source}
             label={label}
             contentFit="contain"

@@ -7,51 +7,46 @@ import ProgressBar from '../base/ProgressBar/ProgressBar';
 import Row from '../base/Row/Row';
 import Banner from '../feedback/Banner';
 
-const UploadProgress = ({ progress }) => {
+const UploadStatus = ({ upload: { error, progress, canRetry } }) => {
+  if (error)
+    return (
+      <Banner tone="danger" text={canRetry ? getText('uploads.failed') : getErrorText(error)} />
+    );
   const label = getText('uploads.progress', { percentage: Math.round(progress * 100) });
   return (
-    <Column isFlexible gap="xxs">
+    <>
       <AppText variant="caption" color="muted">
         {label}
       </AppText>
       <ProgressBar fraction={progress} label={label} />
-    </Column>
+    </>
   );
 };
 
 /** Progress, or the error with Retry, for each upload of a useUploads result. */
 const UploadList = ({ uploader: { uploads, retryUpload, dismissUpload } }) =>
-  uploads.map(({ id, error, progress, canRetry }) =>
-    error ? (
-      <Column key={id} gap="xs">
-        <Row gap="none">
-          <Column isFlexible>
-            <Banner
-              tone="danger"
-              text={canRetry ? getText('uploads.failed') : getErrorText(error)}
-            />
-          </Column>
-          <IconButton
-            icon="close"
-            label={getText('uploads.dismiss')}
-            onPress={() => dismissUpload(id)}
-          />
-        </Row>
-        {canRetry && (
-          <Button
-            isSmall
-            variant="secondary"
-            icon="renew"
-            label={getText('common.retry')}
-            onPress={() => retryUpload(id)}
-          />
-        )}
-      </Column>
-    ) : (
-      <Row key={id}>
-        <UploadProgress progress={progress} />
+  uploads.map((upload) => (
+    <Column key={upload.id} gap="xs">
+      <Row gap="none">
+        <Column isFlexible gap="xxs">
+          <UploadStatus upload={upload} />
+        </Column>
+        <IconButton
+          icon="close"
+          label={getText('uploads.dismiss')}
+          onPress={() => dismissUpload(upload.id)}
+        />
       </Row>
-    ),
-  );
+      {upload.canRetry && (
+        <Button
+          isSmall
+          variant="secondary"
+          icon="renew"
+          label={getText('common.retry')}
+          onPress={() => retryUpload(upload.id)}
+        />
+      )}
+    </Column>
+  ));
 
 export default UploadList;

@@ -2,11 +2,11 @@ import { getText } from '../../content';
 import Card from '../base/Card/Card';
 import FactRow from '../cards/FactRow';
 import VehicleSummary from '../vehicles/VehicleSummary';
+import NotchedDivider from './NotchedDivider';
 import PolicyDates from './PolicyDates';
 import PolicyHeading from './PolicyHeading';
 import { describeTerm } from './termPresentation';
 import TermProgress from './TermProgress';
-import TicketTear from './TicketTear';
 
 const PolicyTicket = ({ policy, photoId, today, onCopy }) => {
   const term = describeTerm(policy, today);
@@ -19,7 +19,7 @@ const PolicyTicket = ({ policy, photoId, today, onCopy }) => {
         value={policy.policyNumber}
         onCopy={() => onCopy(policy.policyNumber)}
       />
-      <TicketTear />
+      <NotchedDivider />
       <PolicyDates policy={policy} />
       {term.daysText && <TermProgress term={term} showsDate={false} />}
     </Card>

@@ -51,6 +51,10 @@ const CaseDetails = ({ application, warnings, onOpenDocument, onCopy }) => {
     (count, documentKind) => count + countCorrections(documentKind),
     0,
   );
+  // Typed fields start from the profile, so their agreement with it proves nothing.
+  const wereAllExtracted = DOCUMENT_KINDS.every(
+    (documentKind) => application.review?.extractions[documentKind]?.status === 'done',
+  );
   const kindOptions = DOCUMENT_KINDS.map((value) => ({
     value,
     label: getText(`documents.kinds.${value}`),
@@ -61,8 +65,11 @@ const CaseDetails = ({ application, warnings, onOpenDocument, onCopy }) => {
     <ScrollBody gap="xs">
       <CaseHeading application={application} />
       <Row isWrapping gap="xs">
-        {application.status === 'under_review' && warnings.length === 0 && (
+        {application.status === 'under_review' && wereAllExtracted && warnings.length === 0 && (
           <Tag tone="success" icon="check" label={getText('review.noWarnings')} />
+        )}
+        {application.review && !wereAllExtracted && (
+          <Tag icon="edit" label={getText('review.hasTypedData')} />
         )}
         {correctionCount > 0 && (
           <Tag

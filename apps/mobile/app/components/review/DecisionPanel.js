@@ -27,9 +27,9 @@ function describeConsequence(
   });
 }
 
-/** The accept and reject forms. `decider` is a useDecision result. */
-const DecisionPanel = ({ decider, application, warnings }) => {
-  const { decision, form } = decider;
+/** The accept and reject forms. `decisionState` is a useDecision result. */
+const DecisionPanel = ({ decisionState, application, warnings }) => {
+  const { decision, form } = decisionState;
   const isAccepting = decision === 'accept';
   return (
     <>
@@ -38,12 +38,12 @@ const DecisionPanel = ({ decider, application, warnings }) => {
           label={getText('review.decision')}
           options={DECISION_OPTIONS}
           value={decision}
-          onChange={decider.setDecision}
+          onChange={decisionState.setDecision}
         />
         {isAccepting ? (
           <AcceptanceFields
             control={form.control}
-            insurers={decider.insurers}
+            insurers={decisionState.insurers}
             requestedStart={application.requestedStart}
             isBackdated={warnings.some(({ code }) => code === 'start_date_passed')}
           />
@@ -55,15 +55,15 @@ const DecisionPanel = ({ decider, application, warnings }) => {
         form={form}
         label={getText(`review.decisions.${decision}.submit`)}
         note={getText('review.finalNote')}
-        onSubmit={decider.submitDecision}
+        onSubmit={decisionState.submitDecision}
       />
       <Dialog
         icon={isAccepting ? 'shield' : 'closeCircle'}
         tone={isAccepting ? 'success' : 'danger'}
         title={getText(`review.decisions.${decision}.title`)}
-        message={describeConsequence(decider, application)}
+        message={describeConsequence(decisionState, application)}
         confirmLabel={getText(`review.decisions.${decision}.confirm`)}
-        {...decider.confirmation.dialog}
+        {...decisionState.confirmation.dialog}
       />
     </>
   );

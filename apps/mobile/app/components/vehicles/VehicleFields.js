@@ -40,6 +40,13 @@ const VehicleFields = ({ control, values, getCheckProps, setFieldValue }) => {
   const selectedMake = findCatalogueEntry(VEHICLE_MAKES, values.make);
   const suggestedMake = findMakeByVin(values.vin);
   const getFieldProps = (name) => ({ control, name, ...getCheckProps(name) });
+  const changeMake = (make) => {
+    const isModelOfPreviousMake =
+      make !== values.make && findCatalogueEntry(selectedMake?.models ?? [], values.model);
+    if (isModelOfPreviousMake) setFieldValue('model', '');
+    setFieldValue('make', make);
+  };
+
   return (
     <>
       <Section title={getText('vehicles.plate')}>
@@ -61,13 +68,14 @@ const VehicleFields = ({ control, values, getCheckProps, setFieldValue }) => {
             icon="scan"
             text={getText('vehicles.makeSuggestion', { make: suggestedMake.name })}
             actionLabel={getText('vehicles.useSuggestion')}
-            onPress={() => setFieldValue('make', suggestedMake.name)}
+            onPress={() => changeMake(suggestedMake.name)}
           />
         )}
         <FormField
           {...getFieldProps('make')}
           component={SelectField}
           options={MAKE_OPTIONS}
+          onChange={changeMake}
           allowsFreeText
         />
         <FormField

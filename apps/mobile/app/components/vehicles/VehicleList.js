@@ -4,20 +4,22 @@ import NoResults from '../feedback/NoResults';
 import SearchField from '../forms/SearchField';
 import ItemList from '../layout/ItemList';
 
-/** The searchable list of the Vehicles tab and of the wizard. `garage` is a useVehicleList result. */
-const VehicleList = ({ garage, heading, onAddVehicle, ...listProps }) => (
+/** The searchable list of the Vehicles tab and of the wizard. `vehicleList` is a useVehicleList result. */
+const VehicleList = ({ vehicleList, heading, onAddVehicle, ...listProps }) => (
   <ItemList
-    list={garage.list}
+    list={vehicleList.list}
     header={
-      (heading || garage.search) && (
+      (heading || vehicleList.search) && (
         <>
           {heading}
-          {garage.search && <SearchField label={getText('vehicles.search')} {...garage.search} />}
+          {vehicleList.search && (
+            <SearchField label={getText('vehicles.search')} {...vehicleList.search} />
+          )}
         </>
       )
     }
     emptyState={
-      garage.hasVehicles ? (
+      vehicleList.hasVehicles ? (
         <NoResults message={getText('vehicles.noResults')} />
       ) : (
         <EmptyState

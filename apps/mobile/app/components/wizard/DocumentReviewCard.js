@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { getText } from '../../content';
-import { sortDoubtfulFirst } from '../../utils/draftDocuments';
+import { sortByReviewNeed } from '../../utils/draftDocuments';
 import Button from '../base/Button/Button';
 import Card from '../base/Card/Card';
 import Icon from '../base/Icon/Icon';
@@ -21,10 +21,10 @@ const ReviewTag = ({ document }) => {
 };
 
 const DocumentReviewCard = ({ document, hasWarnings, onChangeField, onOpenDocument }) => {
-  const { kind, media, extraction, fields, wasDoubtful, pendingFieldCount } = document;
-  const [isOpen, setIsOpen] = useState(wasDoubtful || hasWarnings || pendingFieldCount > 0);
+  const { kind, media, extraction, fields, neededReview, pendingFieldCount } = document;
+  const [isOpen, setIsOpen] = useState(neededReview || hasWarnings || pendingFieldCount > 0);
   const name = getText(`documents.kinds.${kind}`);
-  const isReading = extraction.status === 'pending';
+  const isExtracting = extraction.status === 'pending';
   return (
     <Card role="group" aria-label={name} gap="xs">
       <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)}>
@@ -35,12 +35,12 @@ const DocumentReviewCard = ({ document, hasWarnings, onChangeField, onOpenDocume
           <Icon name={isOpen ? 'collapse' : 'expand'} color="muted" />
         </Row>
       </Touchable>
-      {isOpen && isReading && <Skeleton shape="lines" />}
-      {isOpen && !isReading && (
+      {isOpen && isExtracting && <Skeleton shape="lines" />}
+      {isOpen && !isExtracting && (
         <>
           <DocumentFields
             showsEmptyErrors
-            fields={sortDoubtfulFirst(fields)}
+            fields={sortByReviewNeed(fields)}
             onChange={onChangeField}
           />
           <Button

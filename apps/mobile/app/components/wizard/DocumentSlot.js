@@ -12,7 +12,7 @@ import ExtractionNotice from '../documents/ExtractionNotice';
 import ExtractionTag from '../documents/ExtractionTag';
 import Skeleton from '../feedback/Skeleton';
 
-const listReadFacts = (fields) =>
+const listExtractedFacts = (fields) =>
   fields
     .filter(({ isRequired, value }) => isRequired && value)
     .map(({ key, value, needsCheck }) => ({
@@ -21,13 +21,13 @@ const listReadFacts = (fields) =>
       color: needsCheck ? 'warning' : 'ink',
     }));
 
-const SlotContent = ({ document, onChangeField, onRetryReading }) => {
-  const { kind, extraction, fields, isTypedByHand, pendingFieldCount } = document;
+const SlotContent = ({ document, onChangeField, onRetryExtraction }) => {
+  const { kind, extraction, fields, needsManualEntry, pendingFieldCount } = document;
   if (extraction.status === 'pending') return <Skeleton shape="lines" />;
-  if (isTypedByHand) {
+  if (needsManualEntry) {
     return (
       <View>
-        <ExtractionNotice kind={kind} extraction={extraction} onRetry={onRetryReading} />
+        <ExtractionNotice kind={kind} extraction={extraction} onRetry={onRetryExtraction} />
         <DocumentFields
           isAlwaysEditable
           fields={fields.filter(({ isRequired }) => isRequired)}
@@ -38,7 +38,7 @@ const SlotContent = ({ document, onChangeField, onRetryReading }) => {
   }
   return (
     <>
-      <FactGrid isTwoColumn facts={listReadFacts(fields)} />
+      <FactGrid isTwoColumn facts={listExtractedFacts(fields)} />
       {pendingFieldCount > 0 && (
         <IconLine icon="scan" color="warning" text={getText('wizard.checkNextStep')} />
       )}

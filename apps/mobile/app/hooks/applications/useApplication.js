@@ -31,7 +31,7 @@ export function useReadReceipt(applicationId) {
   }, [applicationId, isFocused, isOffline, unreadCount, markApplicationRead]);
 }
 
-/** Finds an application's vehicle in the garage, also after it was deleted and added again. */
+/** Finds an application's vehicle in the vehicle list, also after it was deleted and added again. */
 export function useApplicationVehicle({ vehicleId, vehicle }) {
   const { data: vehicles = [] } = api.useGetVehiclesQuery();
   return (

@@ -7,13 +7,18 @@ import { discardUploads } from '../../store/uploadThunks';
 import { useConfirmation } from '../useConfirmation';
 import { useToday } from '../useStoreValues';
 
-const discardDraftUploads = () => discardUploads(({ target }) => target.scope === 'draft');
+const isDraftUpload = ({ target }) => target.scope === 'draft';
+const discardDraftUploads = () => discardUploads(isDraftUpload);
 
 /** Starts, resumes or discards the draft. It asks before replacing one that holds documents. */
 export function useDraftLauncher(openWizard) {
   const dispatch = useDispatch();
   const today = useToday();
-  const hasDocuments = useSelector((state) => Object.keys(state.draft?.documents ?? {}).length > 0);
+  const hasDocuments = useSelector(
+    (state) =>
+      Object.keys(state.draft?.documents ?? {}).length > 0 ||
+      state.uploads.items.some(isDraftUpload),
+  );
 
   function replaceDraft(initialValues) {
     dispatch(discardDraftUploads());

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { savePushToken } from '../../services/accountService';
 import { useServices } from '../useServices';
@@ -22,7 +22,7 @@ function useTokenRegistration() {
   }, [http, pushService, isOffline]);
 }
 
-function useLocalNotifications() {
+function useLocalNotifications(openedApplicationIds) {
   const { pushService } = useServices();
   const notifications = useNotificationList().list.items;
   const previousNotifications = useRef(notifications);
@@ -38,14 +38,17 @@ function useLocalNotifications() {
       previousFirstIndex === -1 ? notifications : notifications.slice(0, previousFirstIndex);
     newNotifications
       .filter(({ kind, readAt }) => kind !== 'submitted' && !readAt)
+      .filter(({ applicationId }) => !openedApplicationIds.has(applicationId))
       .forEach((notification) => pushService.showNotification(notification).catch(ignoreError));
-  }, [notifications, pushService]);
+  }, [notifications, pushService, openedApplicationIds]);
 }
 
 /** Registers for push, raises local notifications, and calls a memoised `onOpen` for a tapped one. */
 export function usePushDelivery(onOpen) {
   const { pushService } = useServices();
   const { showToast } = useToast();
+  // A tapped remote push must not be announced again when the list catches up with it.
+  const [openedApplicationIds] = useState(() => new Set());
 
   useEffect(
     () =>
@@ -54,7 +57,14 @@ export function usePushDelivery(onOpen) {
       ),
     [pushService, showToast],
   );
-  useEffect(() => pushService.onOpen(onOpen), [pushService, onOpen]);
+  useEffect(
+    () =>
+      pushService.onOpen((push) => {
+        openedApplicationIds.add(push.applicationId);
+        onOpen(push);
+      }),
+    [pushService, onOpen, openedApplicationIds],
+  );
   useTokenRegistration();
-  useLocalNotifications();
+  useLocalNotifications(openedApplicationIds);
 }

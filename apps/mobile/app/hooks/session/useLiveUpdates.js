@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useDispatch } from 'react-redux';
 import { openLiveConnection } from '../../services/liveConnection';
 import { ALL_TAGS, api, APPLICANT_TAGS } from '../../store/api';
@@ -8,7 +8,7 @@ import { useServices } from '../useServices';
 import { useIsOffline, useSession } from '../useStoreValues';
 import { useServerProbe } from './useConnectionMonitor';
 
-// A reviewer hears of everyone's applications, which must not refetch their own lists each time.
+// A reviewer receives events for all applications, which must not refetch their own lists each time.
 function isOwnApplication(state, applicationId) {
   if (selectUser(state)?.role !== 'reviewer') return true;
   const vehicles = api.endpoints.getVehicles.select()(state).data ?? [];
@@ -38,14 +38,20 @@ export function useLiveUpdates() {
   const isOffline = useIsOffline();
   const probeServer = useServerProbe();
 
+  const connectionRef = useRef(null);
+
   useEffect(() => {
-    if (isOffline) return undefined;
-    return openLiveConnection({
+    connectionRef.current = openLiveConnection({
       apiUrl,
       token,
       onMessage: (message) => dispatch(applyLiveMessage(message)),
       onDisconnect: probeServer,
       onUnauthenticated: () => dispatch(expireSession()),
     });
-  }, [dispatch, apiUrl, token, isOffline, probeServer]);
+    return connectionRef.current.closeConnection;
+  }, [dispatch, apiUrl, token, probeServer]);
+
+  useEffect(() => {
+    if (!isOffline) connectionRef.current.skipReconnectDelay();
+  }, [isOffline]);
 }

@@ -9,7 +9,7 @@ import { useRequestId } from '../useRequestId';
 import { useSchemaForm } from '../useSchemaForm';
 import { useToday } from '../useStoreValues';
 import { useToast } from '../useToast';
-import { useRegistrationReading } from './useRegistrationReading';
+import { useRegistrationExtraction } from './useRegistrationExtraction';
 
 const TEXT_FIELD_NAMES = [
   'plateLetters',
@@ -41,12 +41,12 @@ export function useVehicleForm({ vehicleId, initialFacts = {} }) {
   });
 
   async function prefillFields(pendingExtraction) {
-    const valuesBeforeReading = { ...form.getValues() };
+    const valuesBeforeExtraction = { ...form.getValues() };
     const { fields } = await pendingExtraction;
     const lowConfidenceTexts = {};
     for (const [key, field] of Object.entries(fields)) {
       const name = key === 'expiryDate' ? 'registrationExpiryDate' : key;
-      const wasEditedMeanwhile = form.getValues(name) !== valuesBeforeReading[name];
+      const wasEditedMeanwhile = form.getValues(name) !== valuesBeforeExtraction[name];
       if (!TEXT_FIELD_NAMES.includes(name) || wasEditedMeanwhile) continue;
 
       const text = formatFieldValue(name, field.value);
@@ -56,7 +56,7 @@ export function useVehicleForm({ vehicleId, initialFacts = {} }) {
     setUncheckedTexts(lowConfidenceTexts);
   }
 
-  const registration = useRegistrationReading(prefillFields);
+  const registration = useRegistrationExtraction(prefillFields);
   const { leaveDialog, leaveAfterSave } = useLeaveGuard(
     form.isDirty || Boolean(registration.media),
   );

@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { api } from '../../store/api';
 import { reuseDocument } from '../../store/draftSlice';
-import { readDraftDocuments } from '../../store/draftThunks';
+import { extractDraftDocuments } from '../../store/draftThunks';
 import { useReadingConsent } from '../account/useConsents';
 import { useUploads } from '../useUploads';
 
@@ -20,9 +20,9 @@ export function useDocumentsStep({ vehicle, missingKinds }) {
   return {
     uploaders,
     reusableDocuments,
-    consent: useReadingConsent(() => dispatch(readDraftDocuments({ status: 'unread' }))),
+    consent: useReadingConsent(() => dispatch(extractDraftDocuments({ status: 'unread' }))),
     reuseDocuments: () =>
       reusableDocuments.forEach((document) => dispatch(reuseDocument(document))),
-    retryReading: (kind) => dispatch(readDraftDocuments({ status: 'failed', kind })),
+    retryExtraction: (kind) => dispatch(extractDraftDocuments({ status: 'failed', kind })),
   };
 }

@@ -34,7 +34,7 @@ export function useSubmission(wizard, onSubmitted) {
     return blocker ?? (hasConsent ? null : { text: getText('errors.sharing_consent_required') });
   }
 
-  function repairDraft({ status, code, fields = {} }) {
+  function applySubmissionError({ status, code, fields = {} }) {
     if (status < 500) dispatch(updateDraft({ isAwaitingReply: false }));
     if (code === 'idempotency_conflict') dispatch(updateDraft({ requestId: createRequestId() }));
     // The server deletes uploads that stay unsubmitted for long, so they must be added again.
@@ -76,7 +76,7 @@ export function useSubmission(wizard, onSubmitted) {
       dispatch(setDraft(null));
     } catch (requestError) {
       setError(requestError);
-      repairDraft(requestError);
+      applySubmissionError(requestError);
       setIsSubmitting(false);
     }
   }

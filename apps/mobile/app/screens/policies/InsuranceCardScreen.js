@@ -11,9 +11,9 @@ import FactRow from '../../components/cards/FactRow';
 import Screen from '../../components/layout/Screen';
 import ScrollBody from '../../components/layout/ScrollBody';
 import StackHeader from '../../components/layout/StackHeader';
+import NotchedDivider from '../../components/policies/NotchedDivider';
 import PolicyDates from '../../components/policies/PolicyDates';
 import PolicyHeading from '../../components/policies/PolicyHeading';
-import TicketTear from '../../components/policies/TicketTear';
 import { getText } from '../../content';
 import { COLORS, RADII, SPACING } from '../../design-system/tokens';
 import { useToday } from '../../hooks/useStoreValues';
@@ -56,7 +56,7 @@ const InsuranceCardScreen = ({ policy, navigation }) => {
               align="center"
             >{`${formatVehicleTitle(policy.vehicle)}، ${policy.vehicle.colour}`}</AppText>
           </Column>
-          <TicketTear />
+          <NotchedDivider />
           <PolicyDates policy={policy} />
           <View>
             <FactRow label={getText('policies.holder')} value={policy.holderName} />

@@ -1,16 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/base/AppText/AppText';
-import Button from '../../components/base/Button/Button';
 import LoadState from '../../components/feedback/LoadState';
-import ButtonRow from '../../components/layout/ButtonRow';
-import Footer from '../../components/layout/Footer';
 import ScrollBody from '../../components/layout/ScrollBody';
-import Sheet from '../../components/layout/Sheet';
 import CaseDetails from '../../components/review/CaseDetails';
 import ClosedCaseNotice from '../../components/review/ClosedCaseNotice';
 import DecisionPanel from '../../components/review/DecisionPanel';
+import PhoneCaseLayout from '../../components/review/PhoneCaseLayout';
 import { getText } from '../../content';
 import { COLORS, SPACING } from '../../design-system/tokens';
 import { useDecision } from '../../hooks/review/useDecision';
@@ -19,53 +15,11 @@ import { usePendingCases } from '../../hooks/review/useReviewQueue';
 import { useDeviceActions } from '../../hooks/useDeviceActions';
 import { getDocumentDestination } from '../../navigation/destinations';
 
-const PhoneDecision = ({ decider, canDecide, application, children }) => {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (!canDecide)
-    return (
-      <Footer>
-        <ClosedCaseNotice application={application} />
-      </Footer>
-    );
-
-  const openSheet = (decision) => {
-    decider.setDecision(decision);
-    setIsSheetOpen(true);
-  };
-  return (
-    <>
-      <Footer>
-        <ButtonRow>
-          <Button
-            icon="check"
-            label={getText('review.decisions.accept.name')}
-            onPress={() => openSheet('accept')}
-          />
-          <Button
-            variant="secondary"
-            icon="close"
-            label={getText('review.decisions.reject.name')}
-            onPress={() => openSheet('reject')}
-          />
-        </ButtonRow>
-      </Footer>
-      <Sheet
-        isTall
-        isVisible={isSheetOpen}
-        title={getText('review.decision')}
-        onClose={() => setIsSheetOpen(false)}
-      >
-        {children}
-      </Sheet>
-    </>
-  );
-};
-
 const OpenCase = ({ application, warnings, isOwn, isWide, onFinished }) => {
   const navigation = useNavigation();
   const { copyText } = useDeviceActions();
   const { findNextCaseId } = usePendingCases();
-  const decider = useDecision(application, () => onFinished(findNextCaseId(application.id)));
+  const decisionState = useDecision(application, () => onFinished(findNextCaseId(application.id)));
   const canDecide = application.status === 'under_review' && !isOwn;
 
   const details = (
@@ -76,16 +30,19 @@ const OpenCase = ({ application, warnings, isOwn, isWide, onFinished }) => {
       onOpenDocument={(media) => navigation.navigate(...getDocumentDestination(media))}
     />
   );
-  const panel = <DecisionPanel decider={decider} application={application} warnings={warnings} />;
+  const panel = (
+    <DecisionPanel decisionState={decisionState} application={application} warnings={warnings} />
+  );
 
   if (!isWide) {
     return (
-      <>
-        {details}
-        <PhoneDecision decider={decider} canDecide={canDecide} application={application}>
-          {panel}
-        </PhoneDecision>
-      </>
+      <PhoneCaseLayout
+        application={application}
+        canDecide={canDecide}
+        details={details}
+        decisionPanel={panel}
+        onChooseDecision={decisionState.setDecision}
+      />
     );
   }
   return (

@@ -33,12 +33,12 @@ import { ROUTES } from '../../navigation/routes';
 import { formatYearAndColour } from '../../utils/labels';
 import VehicleHistory from './VehicleHistory';
 
-const HERO_HEIGHT = 224;
+const COVER_PHOTO_HEIGHT = 224;
 
 const VehicleDetail = ({ vehicle, navigation }) => {
   const vehicleId = vehicle.id;
   const today = useToday();
-  const [isPastPicture, setIsPastPicture] = useState(false);
+  const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
   const { copyText } = useDeviceActions();
   const launcher = useDraftLauncher(() => navigation.navigate(ROUTES.wizard));
   const deletion = useVehicleDeletion(vehicle, navigation.goBack);
@@ -65,7 +65,7 @@ const VehicleDetail = ({ vehicle, navigation }) => {
       }
     >
       <VehicleToolbar
-        title={isPastPicture ? formatVehicleName(vehicle) : undefined}
+        title={isHeaderOpaque ? formatVehicleName(vehicle) : undefined}
         onBack={navigation.goBack}
         onEdit={() => navigation.navigate(ROUTES.vehicleForm, { vehicleId })}
         onDelete={deletion.askConfirmation}
@@ -74,7 +74,7 @@ const VehicleDetail = ({ vehicle, navigation }) => {
         gap="none"
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
-          setIsPastPicture(nativeEvent.contentOffset.y > HERO_HEIGHT / 2)
+          setIsHeaderOpaque(nativeEvent.contentOffset.y > COVER_PHOTO_HEIGHT / 2)
         }
         contentStyle={styles.content}
       >
@@ -139,7 +139,7 @@ const VehicleDetailScreen = ({ navigation, route }) => {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: 0, paddingTop: 0 },
-  hero: { height: HERO_HEIGHT },
+  hero: { height: COVER_PHOTO_HEIGHT },
   body: {
     marginTop: -SPACING.md,
     paddingHorizontal: SPACING.md,

@@ -4,7 +4,7 @@ import PendingScreen from '../../components/layout/PendingScreen';
 import Screen from '../../components/layout/Screen';
 import ScrollBody from '../../components/layout/ScrollBody';
 import StackHeader from '../../components/layout/StackHeader';
-import RegistrationReader from '../../components/vehicles/RegistrationReader';
+import RegistrationPrefillCard from '../../components/vehicles/RegistrationPrefillCard';
 import VehicleFields from '../../components/vehicles/VehicleFields';
 import { getText } from '../../content';
 import { useApplication } from '../../hooks/applications/useApplication';
@@ -28,7 +28,7 @@ const VehicleForm = ({ title, navigation, ...formOptions }) => {
       }
     >
       <ScrollBody>
-        <RegistrationReader
+        <RegistrationPrefillCard
           registration={registration}
           onOpenDocument={(media) => navigation.navigate(...getDocumentDestination(media))}
         />

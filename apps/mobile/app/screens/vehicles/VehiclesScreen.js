@@ -9,21 +9,21 @@ import { useVehicleList } from '../../hooks/vehicles/useVehicleList';
 import { ROUTES } from '../../navigation/routes';
 
 const VehiclesScreen = ({ navigation }) => {
-  const garage = useVehicleList();
+  const vehicleList = useVehicleList();
   const today = useToday();
   const openForm = () => navigation.navigate(ROUTES.vehicleForm);
   return (
     <Screen
       header={
         <TabHeader title={getText('vehicles.title')}>
-          {garage.hasVehicles && (
+          {vehicleList.hasVehicles && (
             <Button isSmall icon="add" label={getText('vehicles.add')} onPress={openForm} />
           )}
         </TabHeader>
       }
     >
       <VehicleList
-        garage={garage}
+        vehicleList={vehicleList}
         gap="md"
         skeleton="picture"
         onAddVehicle={openForm}

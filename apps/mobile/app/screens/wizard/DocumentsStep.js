@@ -13,7 +13,7 @@ import { findDocumentsBlocker } from '../../utils/draftBlockers';
 
 const DocumentsStep = ({ wizard, navigation }) => {
   const { draft, documents, missingKinds, changeField } = wizard;
-  const { uploaders, reusableDocuments, consent, reuseDocuments, retryReading } =
+  const { uploaders, reusableDocuments, consent, reuseDocuments, retryExtraction } =
     useDocumentsStep(wizard);
   const openDocument = (media) => navigation.navigate(...getDocumentDestination(media));
 
@@ -45,7 +45,7 @@ const DocumentsStep = ({ wizard, navigation }) => {
             uploader={uploaders[kind]}
             onOpenDocument={openDocument}
             onChangeField={(key, text) => changeField(kind, key, text)}
-            onRetryReading={() => retryReading(kind)}
+            onRetryExtraction={() => retryExtraction(kind)}
           />
         ))}
       </ScrollBody>

@@ -8,7 +8,7 @@ import StepHeading from '../../components/wizard/StepHeading';
 import { getText } from '../../content';
 import { getDocumentDestination } from '../../navigation/destinations';
 import { findDocumentsBlocker } from '../../utils/draftBlockers';
-import { findDraftWarnings, sortDoubtfulFirst } from '../../utils/draftDocuments';
+import { findDraftWarnings, sortByReviewNeed } from '../../utils/draftDocuments';
 
 const ReviewStep = ({ wizard, navigation }) => {
   const { draft, documents, changeField } = wizard;
@@ -33,7 +33,7 @@ const ReviewStep = ({ wizard, navigation }) => {
         ) : (
           <Banner tone="success" text={getText('wizard.allComplete')} />
         )}
-        {sortDoubtfulFirst(documents).map((document) => (
+        {sortByReviewNeed(documents).map((document) => (
           <DocumentReviewCard
             key={`${document.kind}-${document.extraction.status}`}
             document={document}

@@ -1,5 +1,5 @@
 import { DOCUMENT_KINDS } from '@mizalla/rules/constants';
-import { formatVehicleName } from '@mizalla/rules/formatting';
+import { formatMoney, formatVehicleName } from '@mizalla/rules/formatting';
 import WarningList from '../../components/applications/WarningList';
 import Button from '../../components/base/Button/Button';
 import Card from '../../components/base/Card/Card';
@@ -31,6 +31,7 @@ const SendStep = ({ wizard, navigation }) => {
     ({ id }) => navigation.getParent().reset(buildSentState(id)),
   );
   const existingApplicationId = error?.details?.applicationId ?? error?.details?.id;
+  const editVehicle = () => navigation.navigate(ROUTES.vehicleForm, { vehicleId: vehicle.id });
   const editTerms = () => navigation.navigate('type');
 
   return (
@@ -61,7 +62,7 @@ const SendStep = ({ wizard, navigation }) => {
         />
         <Card
           aria-label={`${getText('vehicles.edit')}، ${formatVehicleName(vehicle)}`}
-          onPress={() => navigation.navigate(ROUTES.vehicleForm, { vehicleId: vehicle.id })}
+          onPress={editVehicle}
         >
           <VehicleSummary vehicle={vehicle} photoId={vehicle.coverPhotoId} />
         </Card>
@@ -71,6 +72,13 @@ const SendStep = ({ wizard, navigation }) => {
               label={getText('fields.type')}
               value={getText(`insuranceTypes.${draft.type}`)}
               onEdit={editTerms}
+            />
+          )}
+          {draft.type === 'comprehensive' && vehicle.valueSar && (
+            <FactRow
+              label={getText('fields.valueSar')}
+              value={formatMoney(vehicle.valueSar)}
+              onEdit={editVehicle}
             />
           )}
           <FactRow

@@ -3,6 +3,7 @@ import Card from '../../components/base/Card/Card';
 import Row from '../../components/base/Row/Row';
 import SelectionMark from '../../components/base/SelectionMark/SelectionMark';
 import Tag from '../../components/base/Tag/Tag';
+import Dialog from '../../components/feedback/Dialog';
 import ButtonRow from '../../components/layout/ButtonRow';
 import Footer from '../../components/layout/Footer';
 import { describeCover } from '../../components/vehicles/coverPresentation';
@@ -10,11 +11,12 @@ import VehicleList from '../../components/vehicles/VehicleList';
 import VehicleSummary from '../../components/vehicles/VehicleSummary';
 import StepHeading from '../../components/wizard/StepHeading';
 import { getText } from '../../content';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useVehicleList } from '../../hooks/vehicles/useVehicleList';
 import { ROUTES } from '../../navigation/routes';
 
 const VehicleStep = ({ wizard, navigation }) => {
-  const garage = useVehicleList();
+  const vehicleList = useVehicleList();
   const openVehicleForm = () => navigation.navigate(ROUTES.vehicleForm);
 
   const chooseAndContinue = (vehicleId) => {
@@ -22,15 +24,21 @@ const VehicleStep = ({ wizard, navigation }) => {
     navigation.navigate('type');
   };
 
+  const changeConfirmation = useConfirmation(chooseAndContinue);
+
   const renderVehicle = (vehicle) => {
     const isSelected = vehicle.id === wizard.vehicle?.id;
+    const dropsRegistration = !isSelected && wizard.draft.documents.registration;
+    const chooseVehicle = dropsRegistration
+      ? changeConfirmation.askConfirmation
+      : chooseAndContinue;
     const { label, tone, icon } = describeCover(vehicle, wizard.today);
     return (
       <Card
         role="radio"
         aria-checked={isSelected}
         isSelected={isSelected}
-        onPress={() => chooseAndContinue(vehicle.id)}
+        onPress={() => chooseVehicle(vehicle.id)}
       >
         <VehicleSummary vehicle={vehicle} photoId={vehicle.coverPhotoId} />
         <Row isSpread>
@@ -44,12 +52,12 @@ const VehicleStep = ({ wizard, navigation }) => {
   return (
     <>
       <VehicleList
-        garage={garage}
+        vehicleList={vehicleList}
         heading={<StepHeading title={getText('wizard.vehicleTitle')} />}
         renderItem={renderVehicle}
         onAddVehicle={openVehicleForm}
       />
-      {garage.hasVehicles && (
+      {vehicleList.hasVehicles && (
         <Footer note={getText(wizard.vehicle ? 'wizard.draftSaved' : 'wizard.chooseVehicle')}>
           <ButtonRow>
             {wizard.vehicle && (
@@ -64,6 +72,14 @@ const VehicleStep = ({ wizard, navigation }) => {
           </ButtonRow>
         </Footer>
       )}
+      <Dialog
+        icon="car"
+        tone="warning"
+        title={getText('wizard.changeVehicleTitle')}
+        message={getText('wizard.changeVehicleMessage')}
+        confirmLabel={getText('wizard.changeVehicleConfirm')}
+        {...changeConfirmation.dialog}
+      />
     </>
   );
 };

@@ -7,7 +7,13 @@ const TEXT_ALIGNMENTS = Platform.select({
   default: { start: 'left', center: 'center', end: 'right' },
 });
 
+// Android ignores writingDirection, and takes the direction from the first strong character.
+const RIGHT_TO_LEFT_MARK = '\u200f';
+const needsDirectionMark = (text, direction) =>
+  Platform.OS === 'android' && direction === 'rtl' && /^[a-z]/i.test(text);
+
 const AppText = ({
+  children,
   variant = 'body',
   color = 'ink',
   align = 'start',
@@ -27,7 +33,10 @@ const AppText = ({
       style,
     ]}
     {...textProps}
-  />
+  >
+    {needsDirectionMark(children, direction) && RIGHT_TO_LEFT_MARK}
+    {children}
+  </Text>
 );
 
 export default AppText;

@@ -8,6 +8,7 @@ const MAX_ATTEMPT_COUNT = 2;
 const ImageLoader = ({
   source,
   isCached = false,
+  isZoomable = false,
   contentFit = 'cover',
   label = '',
   placeholder,
@@ -44,6 +45,7 @@ const ImageLoader = ({
         <Image
           source={{ uri }}
           accessibilityLabel={label}
+          allowDownscaling={!isZoomable}
           cachePolicy="none"
           contentFit={contentFit}
           draggable={false}

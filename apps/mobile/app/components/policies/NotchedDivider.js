@@ -7,8 +7,8 @@ import Row from '../base/Row/Row';
 const NOTCH_SIZE = 20;
 
 /** A dashed line with a notch cut into each edge of the surrounding card. */
-const TicketTear = () => (
-  <Row gap="xs" style={styles.tear}>
+const NotchedDivider = () => (
+  <Row gap="xs" style={styles.divider}>
     <View style={[styles.notch, { marginStart: -NOTCH_SIZE / 2 }]} />
     <Column isFlexible>
       {/* iOS cannot draw a dashed border on one side only. */}
@@ -29,7 +29,7 @@ const TicketTear = () => (
 );
 
 const styles = StyleSheet.create({
-  tear: { marginHorizontal: -SPACING.md - 1, marginVertical: -SPACING.xxs, overflow: 'hidden' },
+  divider: { marginHorizontal: -SPACING.md - 1, marginVertical: -SPACING.xxs, overflow: 'hidden' },
   notch: {
     width: NOTCH_SIZE,
     height: NOTCH_SIZE,
@@ -40,4 +40,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default TicketTear;
+export default NotchedDivider;

@@ -10,8 +10,8 @@ import { useUploads } from '../useUploads';
 
 const UPLOAD_TARGET = { scope: 'vehicleForm', kind: 'registration' };
 
-/** Uploads and reads the vehicle form's registration. `onReadingStart` gets the extraction's promise. */
-export function useRegistrationReading(onReadingStart) {
+/** Uploads and reads the vehicle form's registration. `onExtractionStart` gets the extraction's promise. */
+export function useRegistrationExtraction(onExtractionStart) {
   const store = useStore();
   const { http } = useServices();
   const [document, setDocument] = useState({ media: null, extraction: null });
@@ -24,13 +24,13 @@ export function useRegistrationReading(onReadingStart) {
     return extraction;
   }
 
-  function readRegistration(media = latestMedia.current) {
+  function extractRegistration(media = latestMedia.current) {
     if (!media) return;
     latestMedia.current = media;
     // Read from the store, because consent may have changed during the upload.
     const hasConsent = Boolean(selectUser(store.getState()).readingConsentAt);
     setDocument({ media, extraction: { status: hasConsent ? 'pending' : 'unread' } });
-    if (hasConsent) onReadingStart(fetchExtraction(media));
+    if (hasConsent) onExtractionStart(fetchExtraction(media));
   }
 
   useEffect(
@@ -38,12 +38,12 @@ export function useRegistrationReading(onReadingStart) {
     [store],
   );
 
-  const uploader = useUploads(UPLOAD_TARGET, readRegistration);
+  const uploader = useUploads(UPLOAD_TARGET, extractRegistration);
   return {
     ...document,
     uploader,
     isUploading: uploader.uploads.some(({ error }) => !error),
-    consent: useReadingConsent(readRegistration),
-    readRegistration,
+    consent: useReadingConsent(extractRegistration),
+    extractRegistration,
   };
 }

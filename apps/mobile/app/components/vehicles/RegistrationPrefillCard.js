@@ -11,9 +11,9 @@ import Banner from '../feedback/Banner';
 import Skeleton from '../feedback/Skeleton';
 import ConsentCheckbox from '../forms/ConsentCheckbox';
 
-/** The vehicle form's first card. `registration` is a useRegistrationReading result. */
-const RegistrationReader = ({ registration, onOpenDocument }) => {
-  const { media, extraction, consent, uploader, readRegistration } = registration;
+/** The vehicle form's first card. `registration` is a useRegistrationExtraction result. */
+const RegistrationPrefillCard = ({ registration, onOpenDocument }) => {
+  const { media, extraction, consent, uploader, extractRegistration } = registration;
   return (
     <Card>
       {media ? (
@@ -34,7 +34,11 @@ const RegistrationReader = ({ registration, onOpenDocument }) => {
         <Banner tone="success" text={getText('vehicles.readerDone')} />
       )}
       {extraction && (
-        <ExtractionNotice kind="registration" extraction={extraction} onRetry={readRegistration} />
+        <ExtractionNotice
+          kind="registration"
+          extraction={extraction}
+          onRetry={extractRegistration}
+        />
       )}
       {(!media || !consent.isChecked) && (
         <ConsentCheckbox label={getText('documents.readingConsent')} {...consent} />
@@ -48,4 +52,4 @@ const RegistrationReader = ({ registration, onOpenDocument }) => {
   );
 };
 
-export default RegistrationReader;
+export default RegistrationPrefillCard;
