@@ -3,6 +3,7 @@ const ESM_PACKAGES =
 
 const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
+  fakeTimers: { enableGlobally: true },
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.test.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/nativeModules.js'],

@@ -40,7 +40,7 @@ describe('the camera', () => {
 
   test('delivers its photo to the right slot after the app was killed', async () => {
     ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
-    ImagePicker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
+    ImagePicker.launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
     await launchApp();
     await openDocumentsStep();
     await pressControl('الكاميرا، رخصة القيادة');
@@ -57,10 +57,10 @@ describe('the camera', () => {
   });
 
   test('has its photo deleted once it is uploaded', async () => {
-    files.set(PHOTO_URI, JPEG_BYTES);
     ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
     ImagePicker.launchCameraAsync.mockResolvedValue({ assets: [{ uri: PHOTO_URI }] });
     await launchApp();
+    files.set(PHOTO_URI, JPEG_BYTES);
     await openDocumentsStep();
     await pressControl('الكاميرا، رخصة القيادة');
     await screen.findByRole('button', { name: 'عرض رخصة القيادة' });
@@ -136,8 +136,8 @@ test('an accident step dials its number', async () => {
 });
 
 test('signing out removes secrets, files and the push registration', async () => {
-  files.set(PHOTO_URI, JPEG_BYTES);
   await launchApp();
+  files.set(PHOTO_URI, JPEG_BYTES);
   await pressControl('حسابي', 'tab');
   await pressControl('تسجيل الخروج');
   await pressControl('سجّل الخروج');
@@ -172,7 +172,9 @@ if (Platform.OS === 'android') {
       await pressControl('تسجيل الخروج');
       await screen.findByText('هل تريد تسجيل الخروج؟');
       await act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
-      await waitFor(() => expect(screen.queryByText('هل تريد تسجيل الخروج؟')).toBeNull());
+      await waitFor(() =>
+        expect(screen.queryByText('هل تريد تسجيل الخروج؟')).not.toBeOnTheScreen(),
+      );
     });
   });
 }

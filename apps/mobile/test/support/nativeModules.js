@@ -28,6 +28,9 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 beforeEach(async () => {
+  // Lets the previous test's app finish its writes before the device is reset.
+  await jest.runOnlyPendingTimersAsync();
+  jest.clearAllTimers();
   jest.clearAllMocks();
   require('./fakeSecureStore').secrets.clear();
   require('./fakeFileSystem').files.clear();
