@@ -252,6 +252,15 @@ describe('vehicle', () => {
     );
   });
 
+  test('completes a truncated make from its English name', () => {
+    const fields = extractVehicle([
+      printArabic('الماركة'),
+      printArabic('بي واي'),
+      printLatin('Make: BYD'),
+    ]);
+    assertConfident(fields.make, 'بي واي دي');
+  });
+
   test('keeps a clearly printed spelling variant of a make', () => {
     assertConfident(
       extractVehicle([printArabic('الماركة'), printArabic('شفروليه')]).make,

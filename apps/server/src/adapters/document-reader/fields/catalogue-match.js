@@ -3,7 +3,7 @@ import { electValue, UNLABELLED_CEILING } from './elect-value.js';
 import { findPhrases, indexPhrases } from './find-phrases.js';
 import { isArabic } from './fuzzy-text.js';
 import { getNumbers } from './numbers.js';
-import { getCentre, joinWords } from './words.js';
+import { getCentre, isWithin, joinWords } from './words.js';
 
 const CLEAR_ARABIC_CONFIDENCE = 0.8;
 const CLEAR_LATIN_CONFIDENCE = 0.9;
@@ -20,9 +20,11 @@ const getDigits = (text) => text.replace(/\D/g, '');
 /** Completes Tesseract's readings with the number that ends names such as مازدا 6. */
 function getArabicReadings(cell) {
   const numbers = getNumbers(cell).filter(({ confidence }) => confidence > 0.8);
+  const isMisreadNumber = (word) =>
+    word.text.length === 1 && numbers.some((number) => isWithin(word, number));
   const isClearNumber = ({ text, confidence }) => /^\d+$/.test(text) && confidence >= 0.85;
   return cell.arabicReadings.flatMap((words) => {
-    const arabicWords = words.filter(({ text }) => isArabic(text));
+    const arabicWords = words.filter((word) => isArabic(word.text) && !isMisreadNumber(word));
     if (arabicWords.length === 0) return [];
     const finalNumber = [...numbers, ...words.filter(isClearNumber)].find(
       (number) => getCentre(number) < arabicWords.at(-1).left,
@@ -93,9 +95,11 @@ function readArabicValue(cell, phrases, isTransliterated) {
   const clearText = getClearText(readings);
   const value = isTransliterated ? getPrintedSpelling(match, clearText) : entry.name;
   if (value === clearText) return { value, confidence: EXACT_MATCH_CONFIDENCE, entry };
-  const isClearlyAnotherValue =
-    clearText && (match.distance > 1 || clearText.length > value.length + 1);
-  if (unlistedVote && isClearlyAnotherValue) return { ...unlistedVote, entry };
+  if (unlistedVote && clearText) {
+    // A longer text qualifies the entry (أبيض لؤلؤي), so the entry's English name still confirms it.
+    if (clearText.length > value.length + 1) return { ...unlistedVote, entry };
+    if (match.distance > 1) return unlistedVote;
+  }
   return { value, confidence: getMatchConfidence(match), entry };
 }
 

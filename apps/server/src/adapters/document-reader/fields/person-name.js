@@ -34,7 +34,9 @@ function getNameReadings({ arabicReadings }) {
 }
 
 function scoreReading(words) {
-  return sumBy(words, (word) => (isKnownPart(word) ? 1 : -0.2) + word.confidence / 10);
+  // Counting عبد would favour a reading that splits عبدالله in two.
+  const isCounted = (word) => isKnownPart(word) && word.text !== 'عبد';
+  return sumBy(words, (word) => (isCounted(word) ? 1 : -0.2) + word.confidence / 10);
 }
 
 function getBestReading(cell) {
