@@ -12,7 +12,10 @@ export function replaceDatabaseName(databaseUrl, databaseName) {
   return url.href;
 }
 
-/** Runs `buildStatement(quotedName)` for the database of `databaseUrl`, from outside that database. */
+/**
+ * Runs `buildStatement(quotedName)` for the database of `databaseUrl`, from
+ * outside that database.
+ */
 async function runDatabaseStatement(databaseUrl, buildStatement) {
   const client = await openSetupConnection(replaceDatabaseName(databaseUrl, 'postgres'));
   const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));

@@ -9,7 +9,10 @@ import { waitUntil } from './support/wait-until.js';
 
 const server = await setUpServer();
 
-/** Events arrive in commit order, so the client's own event proves that earlier ones were withheld. */
+/**
+ * Events arrive in commit order, so the client's own event proves that earlier
+ * ones were withheld.
+ */
 async function assertReceivesOnlyOwnEvents(client, { messages }) {
   await submitApplication(await server.createUser());
   const { id } = await submitApplication(client);

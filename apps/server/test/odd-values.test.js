@@ -89,7 +89,10 @@ function* replaceEachMember(value, oddValue) {
   }
 }
 
-/** Returns a client, path and body that the route accepts, so that an odd value is the only fault. */
+/**
+ * Returns a client, path and body that the route accepts, so that an odd value is
+ * the only fault.
+ */
 async function prepareValidRequest({ name, pattern, accessRule }) {
   const vehicleBody = buildVehicle({ registrationMediaId: null, registrationExpiryDate: null });
   const bodies = {

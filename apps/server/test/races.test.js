@@ -17,7 +17,10 @@ const server = await setUpServer();
 const { environment } = server;
 const reviewer = await server.createReviewer();
 
-/** Starts the requests together, beginning with a different one each round. Returns their statuses. */
+/**
+ * Starts the requests together, beginning with a different one each round. Returns
+ * their statuses.
+ */
 async function raceRequests(roundIndex, requestSenders) {
   const responses = [];
   for (let offset = 0; offset < requestSenders.length; offset += 1) {

@@ -13,7 +13,8 @@ const TYPED_CASES = JSON.parse(
 const server = await setUpServer();
 const { database, inbox, keyring } = server.environment;
 
-// Each function sends `typed` as the value of `field`, and returns the response and the stored value.
+// Each function sends `typed` as the value of `field`, and returns the response
+// and the stored value.
 
 async function sendEmail({ typed }) {
   await database('rate_limits').delete();

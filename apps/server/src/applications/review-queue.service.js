@@ -48,7 +48,10 @@ export class ReviewQueueService {
     return { ...page, items, underReviewCount: await this.#countUnderReview() };
   }
 
-  /** Adds an indexed condition for each reading of `searchText`: ABJ123 is a reference or a plate. */
+  /**
+   * Adds an indexed condition for each reading of `searchText`: ABJ123 is a
+   * reference or a plate.
+   */
   #addSearchConditions(conditions, searchText) {
     const reference = parseApplicationReference(searchText).value;
     const plate = parsePlate(searchText).value;

@@ -112,7 +112,10 @@ export class SubmissionsService {
     return getRiyadhDate(earlierApplication?.submittedAt ?? this.clock.getCurrentTime());
   }
 
-  /** The vehicle and profile are copied, so later edits cannot change what the reviewer decides on. */
+  /**
+   * The vehicle and profile are copied, so later edits cannot change what the
+   * reviewer decides on.
+   */
   #buildColumns({ type, requestedStart, applicantData }, { vehicle, profile }) {
     const id = randomUUID();
     const submittedAt = this.clock.getCurrentTime();

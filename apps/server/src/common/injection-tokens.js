@@ -11,9 +11,9 @@ export const CLOCK = Symbol('clock');
 
 /**
  * @typedef {object} Mailer
- * @property {(mail: {to, subject, text, html?, replyTo?, id?}) => Promise<void>} sendMail Mails with
- *   the same `id` share a Message-ID. The rejection has `isRecipientRejected` when the mail server
- *   refuses the address permanently.
+ * @property {(mail: {to, subject, text, html?, replyTo?, id?}) => Promise<void>} sendMail Mails
+ *   with the same `id` share a Message-ID. The rejection has `isRecipientRejected` when the mail
+ *   server refuses the address permanently.
  */
 export const MAILER = Symbol('mailer');
 

@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
 import { COLOURS, PRODUCT_NAME } from './brand.js';
 
-/** Returns the subject, plain text and right-to-left HTML. `highlight` is a code or a reference. */
+/** Returns the subject, plain text and right-to-left HTML. `highlight` is shown large. */
 export function renderMail({ title, highlight, paragraphs }) {
   const highlightHtml = highlight
     ? `<p dir="ltr" style="margin:16px 0;padding:12px;border-radius:12px;background:${COLOURS.brandTint};color:${COLOURS.brand};font-size:28px;font-weight:bold;letter-spacing:4px;text-align:center">${escapeHtml(highlight)}</p>`

@@ -7,7 +7,7 @@ const HEARTBEAT_INTERVAL_MS = SOCKET_TIMEOUT_MS / 2;
 
 /**
  * Keeps one connection listening on `channel`. Events are lost while it is down, so `onListening`
- * is called after every connection. Resolves after the first attempt, with a function that stops it.
+ * is called after every connection. Resolves after the first attempt, with a stop function.
  */
 export async function startChannelListener({
   databaseUrl,

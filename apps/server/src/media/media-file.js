@@ -36,7 +36,10 @@ export function getFileName({ id, kind, mimeType }) {
   return `${kind}-${id}.${FILE_TYPES.find((type) => type.mimeType === mimeType).extension}`;
 }
 
-/** Returns the file that the request field `path` refers to. Another user's file counts as absent. */
+/**
+ * Returns the file that the request field `path` refers to. Another user's file
+ * counts as absent.
+ */
 export async function getReferencedFile(transaction, { path, id, ownerId, kind }) {
   const file = await transaction('media_files').where({ id, ownerId }).forKeyShare().first();
   if (!file) throw createFieldError(404, path, 'not_found');

@@ -29,7 +29,10 @@ async function prepareImage(uploadedBytes, mimeType, { sidePixels, jpegOptions }
   return { bytes, thumbnail: await createThumbnail(openImage(bytes)), pageCount: 1 };
 }
 
-/** A PDF that cannot be rendered is kept: the user types its fields, and a reviewer downloads it. */
+/**
+ * A PDF that cannot be rendered is kept: the user types its fields, and a reviewer
+ * downloads it.
+ */
 async function preparePdf(bytes) {
   const page = await renderPdfPage(bytes, { longSidePixels: PDF_THUMBNAIL_SIDE_PIXELS }).catch(
     () => null,

@@ -12,7 +12,10 @@ const BATCH_SIZE = 500;
 // Hourly from 09:00 to 20:00 in Riyadh, so that no phone rings at night.
 const CRON_PATTERN = '0 6-17 * * *';
 
-/** Selects the policies that have no such or later reminder, no later cover and no open application. */
+/**
+ * Selects the policies that have no such or later reminder, no later cover and no
+ * open application.
+ */
 function queryUnremindedPolicies(transaction, reminderDays) {
   return transaction('policies').whereRaw(
     `not exists (select from notifications where "policyId" = policies.id and "reminderDays" <= ?)

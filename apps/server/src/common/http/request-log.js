@@ -1,6 +1,9 @@
 import { LogController } from 'fastify';
 
-/** Writes one line per request, and replaces Fastify's lines that quote a URL or an error message. */
+/**
+ * Writes one line per request, and replaces Fastify's lines that quote a URL or an
+ * error message.
+ */
 export class RequestLog extends LogController {
   constructor() {
     super({ disableRequestLogging: true, requestIdLogLabel: 'requestId' });

@@ -36,7 +36,7 @@ function runRenderProcess(request, signal) {
 
 /**
  * Renders one page in a child process, with its longer side scaled to `longSidePixels`. Rejects if
- * the PDF is corrupt or locked, lacks the page, exceeds the time or memory limit, or `signal` aborts.
+ * the PDF is corrupt or locked, lacks the page, exceeds a resource limit, or `signal` aborts.
  * @returns {Promise<{image: import('sharp').Sharp, pageCount: number}>}
  */
 export async function renderPdfPage(bytes, { pageNumber = 1, longSidePixels = 2400, signal } = {}) {
