@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, SPACING } from '../../design-system/tokens';
@@ -5,6 +6,11 @@ import Column from '../base/Column/Column';
 import Spinner from '../base/Spinner/Spinner';
 import LoadState from '../feedback/LoadState';
 import { SCROLL_TAB_INDEX } from './ScrollBody';
+
+// Memoised, so that scrolling renders only the rows that come into view.
+const ListRow = memo(function ListRow({ item, index, gap, renderItem }) {
+  return <View style={{ paddingBottom: SPACING[gap] }}>{renderItem(item, index)}</View>;
+});
 
 /** Renders a `useListState` result, with its loading, error and empty states. */
 const ItemList = ({ list, renderItem, header, emptyState, skeleton, gap = 'sm' }) => {
@@ -15,7 +21,7 @@ const ItemList = ({ list, renderItem, header, emptyState, skeleton, gap = 'sm' }
       data={list.items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
-        <View style={{ paddingBottom: SPACING[gap] }}>{renderItem(item, index)}</View>
+        <ListRow item={item} index={index} gap={gap} renderItem={renderItem} />
       )}
       ListHeaderComponent={
         header ? (
@@ -41,7 +47,8 @@ const ItemList = ({ list, renderItem, header, emptyState, skeleton, gap = 'sm' }
         />
       }
       onEndReached={list.loadMoreItems}
-      initialNumToRender={6}
+      initialNumToRender={5}
+      maxToRenderPerBatch={2}
       windowSize={9}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}

@@ -1,4 +1,5 @@
 import { findCatalogueEntry, VEHICLE_COLOURS } from '@mizalla/rules/vehicle-catalogue';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 import { RADII, SPACING, VEHICLE_PAINTS } from '../../design-system/tokens';
@@ -57,4 +58,4 @@ const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
 });
 
-export default VehiclePicture;
+export default memo(VehiclePicture);

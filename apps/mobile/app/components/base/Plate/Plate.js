@@ -1,6 +1,7 @@
 import { formatPlate, formatPlateLetter } from '@mizalla/rules/formatting';
 import { LATIN_BY_PLATE_LETTER } from '@mizalla/rules/plate';
 import { convertToArabicDigits } from '@mizalla/rules/text';
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { getText } from '../../../content';
 import { COLORS, FONT_FAMILIES } from '../../../design-system/tokens';
@@ -84,4 +85,4 @@ const styles = StyleSheet.create({
   character: { color: COLORS.ink, fontFamily: FONT_FAMILIES.semiBold },
 });
 
-export default Plate;
+export default memo(Plate);
