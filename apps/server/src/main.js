@@ -1,10 +1,10 @@
 import { createAdapters } from './adapters/create-adapters.js';
+import { createBuiltInReader } from './adapters/document-reader/built-in-reader.js';
+import { createVisionModelReader } from './adapters/vision-model/vision-model-reader.js';
 import { prepareDatabase } from './common/database/prepare-database.js';
 import { createApp } from './create-app.js';
 import { explainListenFailure, runEntryPoint, stopOnSignals } from './process-lifecycle.js';
 import { readSettings } from './settings.js';
-import { createBuiltInReader } from './adapters/document-reader/built-in-reader.js';
-import { createVisionModelReader } from './adapters/vision-model/vision-model-reader.js';
 
 await runEntryPoint(async () => {
   const settings = readSettings(process.env);

@@ -18,7 +18,7 @@ export async function explainListenFailure(listening, variableName) {
   try {
     return await listening;
   } catch (error) {
-    if (error.syscall !== 'listen') throw error;
+    if (!['listen', 'getaddrinfo'].includes(error.syscall)) throw error;
     throw new OperatorError(`${error.message}. Free the address or change ${variableName}.`);
   }
 }

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { EXTRACTION_TIMEOUT_MS } from '@mizalla/rules/constants';
 import { insurerSchema } from '@mizalla/rules/schemas';
+import { mapValues } from 'es-toolkit/object';
 import { z } from 'zod';
 import { addDefaultRole } from './common/database/connection.js';
 import { hasLoopbackHost } from './common/loopback.js';
@@ -22,6 +23,15 @@ function createListSchema(itemSchema) {
 const httpUrlSchema = createUrlSchema(/^https?:\/\/[^?#]+$/).transform((url) =>
   url.replace(/\/+$/, ''),
 );
+
+function hasValidPercentEncoding(url) {
+  try {
+    decodeURIComponent(url);
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 const encryptionKeySchema = z
   .string()
@@ -61,7 +71,10 @@ const VARIABLES = {
     z.enum(['info', 'warn', 'error', 'silent']).default('info'),
     'info, warn, error or silent',
   ],
-  SMTP_URL: [createUrlSchema(/^smtps?:\/\/[^/]/), 'smtp://USER:PASSWORD@HOST:PORT or smtps://…'],
+  SMTP_URL: [
+    createUrlSchema(/^smtps?:\/\/[^/]/).refine(hasValidPercentEncoding),
+    'smtp://USER:PASSWORD@HOST:PORT or smtps://…, with percent-encoded credentials',
+  ],
   MAIL_FROM: [
     z.string().regex(/^([^\s<>@,]+@[\w.-]+|[^<>\r\n]*<[^\s<>@,]+@[\w.-]+>)$/),
     'an address, or Name <address>',
@@ -69,7 +82,7 @@ const VARIABLES = {
   SUPPORT_EMAIL: [insurerSchema.shape.supportEmail, 'an email address'],
   SUPPORT_PHONE: [insurerSchema.shape.supportPhone, 'a phone number'],
   STORAGE_URL: [
-    createUrlSchema(/^(file:\/\/\/.+|s3:\/\/[a-z0-9.-]+\/?)$/),
+    createUrlSchema(/^(file:\/\/\/.+|s3:\/\/[a-z0-9.-]+\/?)$/).refine(hasValidPercentEncoding),
     'file:///absolute/directory or s3://bucket',
   ],
   AWS_ENDPOINT_URL_S3: [httpUrlSchema.optional(), 'the URL of the S3-compatible server'],
@@ -85,16 +98,20 @@ const VARIABLES = {
   PUSH_IOS_TOPIC: [z.string().default('sa.mizalla.app'), 'the bundle identifier of the iOS app'],
 };
 
-/** Calls `buildSettings(readVariable)`, then throws one error that names every bad variable. */
+/** Returns `buildSettings(readVariable, values)`, or throws an error naming each bad variable. */
 function collectSettings(environment, buildSettings) {
+  // An environment file can leave a space or a carriage return after a value.
+  const values = mapValues(environment, (value) => value.trim() || undefined);
   const problems = [];
-  const settings = buildSettings((name) => {
+  function readVariable(name) {
     const [schema, expectation] = VARIABLES[name];
-    const result = schema.safeParse(environment[name] || undefined);
-    const fault = environment[name] ? 'malformed' : 'missing';
+    const result = schema.safeParse(values[name]);
+    const fault = values[name] ? 'malformed' : 'missing';
     if (!result.success) problems.push(`  ${name} is ${fault}: expected ${expectation}`);
     return result.data;
-  });
+  }
+
+  const settings = buildSettings(readVariable, values);
   if (problems.length > 0) throw new OperatorError(`Invalid settings:\n${problems.join('\n')}`);
   return settings;
 }
@@ -134,7 +151,7 @@ export function readAdminSettings(environment) {
 }
 
 export function readSettings(environment) {
-  return collectSettings(environment, (readVariable) => ({
+  return collectSettings(environment, (readVariable, values) => ({
     ...readDataSettings(readVariable),
     port: readVariable('PORT'),
     host: readVariable('HOST'),
@@ -146,9 +163,9 @@ export function readSettings(environment) {
     supportEmail: readVariable('SUPPORT_EMAIL'),
     supportPhone: readVariable('SUPPORT_PHONE'),
     storageUrl: readVariable('STORAGE_URL'),
-    s3: environment.STORAGE_URL?.startsWith('s3:') ? readS3Settings(readVariable) : null,
-    visionModel: environment.VISION_MODEL_URL ? readVisionModelSettings(readVariable) : null,
-    pushGateway: environment.PUSH_GATEWAY_URL ? readPushGatewaySettings(readVariable) : null,
+    s3: values.STORAGE_URL?.startsWith('s3:') ? readS3Settings(readVariable) : null,
+    visionModel: values.VISION_MODEL_URL ? readVisionModelSettings(readVariable) : null,
+    pushGateway: values.PUSH_GATEWAY_URL ? readPushGatewaySettings(readVariable) : null,
     webDirectory: WEB_DIRECTORY,
     extractionTimeoutMs: EXTRACTION_TIMEOUT_MS,
   }));

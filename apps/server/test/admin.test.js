@@ -114,6 +114,16 @@ test('a logo is served as a public, cacheable PNG', async () => {
   assert.match(headers.get('cache-control'), /^public/);
 });
 
+test('a relative --logo is resolved from the directory in which npm was run', async () => {
+  const logoName = path.basename(await writeLogo('green'));
+  const { exitCode, stderr } = await runEntry(
+    'src/admin.js',
+    ['add-insurer', ...INSURER_OPTIONS, '--logo', logoName],
+    { ...environment.variables, INIT_CWD: environment.directory },
+  );
+  assert.equal(exitCode, 0, stderr);
+});
+
 test('edit-insurer changes only what is given, and a new logo gets a new URL', async () => {
   const original = await getInsurer(
     await runCommand('add-insurer', ...INSURER_OPTIONS, '--logo', await writeLogo('red')),

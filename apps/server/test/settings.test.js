@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { mapValues } from 'es-toolkit/object';
 import { readSettings } from '../src/settings.js';
 
 const SECRET = Buffer.alloc(32, 7).toString('base64');
@@ -29,6 +30,14 @@ test('PUBLIC_URL loses its trailing slash', () => {
   assert.equal(readSettings(VALID_VARIABLES).publicUrl, 'https://mizalla.example');
 });
 
+test('whitespace around a value is ignored', () => {
+  const paddedVariables = mapValues(
+    { ...VALID_VARIABLES, PUSH_GATEWAY_URL: '' },
+    (value) => ` ${value}\r`,
+  );
+  assert.deepEqual(readSettings(paddedVariables), readSettings(VALID_VARIABLES));
+});
+
 for (const [name, value] of [
   ['PUBLIC_URL', 'http://mizalla.example'],
   ['PUBLIC_URL', 'http://127.0.0.1.example'],
@@ -38,7 +47,9 @@ for (const [name, value] of [
   ['ENCRYPTION_KEYS', SECRET],
   ['ENCRYPTION_KEYS', `first:${SECRET},first:${SECRET}`],
   ['STORAGE_URL', 'file://relative/files'],
+  ['STORAGE_URL', 'file:///srv/100%'],
   ['SMTP_URL', 'mail.example'],
+  ['SMTP_URL', 'smtps://user:100%@mail.example'],
   ['MAIL_FROM', 'a@example.com, b@example.com'],
   ['PORT', '70000'],
   ['TRUST_PROXY', 'true'],

@@ -1,4 +1,4 @@
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { OperatorError } from '../common/operator-error.js';
 
@@ -11,9 +11,12 @@ async function syncDirectory(directory) {
 
 /** @returns {Promise<import('../common/injection-tokens.js').FileStore>} */
 export async function createDiskFileStore(rootDirectory) {
-  await mkdir(rootDirectory, DIRECTORY_OPTIONS).catch((error) => {
-    throw new OperatorError(`Cannot create the directory of STORAGE_URL: ${error.message}`);
-  });
+  try {
+    await mkdir(rootDirectory, DIRECTORY_OPTIONS);
+    await access(rootDirectory, constants.W_OK);
+  } catch (error) {
+    throw new OperatorError(`Cannot write to the directory of STORAGE_URL: ${error.message}`);
+  }
 
   // Keys start with random hex digits, which spread the files over 256 directories.
   const getFilePath = (key) => path.join(rootDirectory, key.slice(0, 2), key);

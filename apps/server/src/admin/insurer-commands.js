@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 import { idSchema, insurerSchema } from '@mizalla/rules/schemas';
 import { z } from 'zod';
 import { OperatorError } from '../common/operator-error.js';
@@ -12,10 +13,12 @@ const insurerOptionsSchema = z.object({
 });
 
 async function readLogo(logoPath) {
+  // npm runs the command in the repository root, and INIT_CWD is where it was typed.
+  const absolutePath = path.resolve(process.env.INIT_CWD ?? '', logoPath);
   try {
-    return await prepareLogo(await readFile(logoPath));
+    return await prepareLogo(await readFile(absolutePath));
   } catch (error) {
-    throw new OperatorError(`Cannot read --logo ${logoPath} as an image: ${error.message}`);
+    throw new OperatorError(`Cannot read --logo ${absolutePath} as an image: ${error.message}`);
   }
 }
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { chmod, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
@@ -20,10 +20,14 @@ const S3_SETTINGS = {
 };
 const S3_TEST_OPTIONS = { skip: !S3_SETTINGS.endpoint && 'TEST_S3_ENDPOINT is not set' };
 
-async function openDiskStore(testContext) {
+async function createTemporaryDirectory(testContext) {
   const directory = await mkdtemp(path.join(tmpdir(), 'mizalla-store-'));
   testContext.after(() => rm(directory, { recursive: true }));
-  return createDiskFileStore(directory);
+  return directory;
+}
+
+async function openDiskStore(testContext) {
+  return createDiskFileStore(await createTemporaryDirectory(testContext));
 }
 
 async function openS3Store() {
@@ -71,6 +75,16 @@ for (const [name, openStore, options] of [
     await assert.doesNotReject((await openStore(testContext)).deleteFile(randomUUID()));
   });
 }
+
+test(
+  'disk: a read-only directory is refused at start',
+  { skip: process.getuid() === 0 && 'root ignores file permissions' },
+  async (testContext) => {
+    const directory = await createTemporaryDirectory(testContext);
+    await chmod(directory, 0o500);
+    await assert.rejects(createDiskFileStore(directory), /STORAGE_URL/);
+  },
+);
 
 test('S3: a write with wrong credentials rejects', S3_TEST_OPTIONS, async () => {
   const store = createS3FileStore({ ...S3_SETTINGS, secretAccessKey: 'wrong' });
