@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { RATE_LIMITS } from '../src/common/rate-limits.service.js';
 import { assertSuccess, countStatuses, runInParallel } from './support/api-client.js';
+import { buildIdempotencyHeader } from './support/builders.js';
 import { setUpServer } from './support/test-server.js';
 
 const server = await setUpServer();
@@ -46,4 +47,13 @@ test('tickets are limited per user and hour', async () => {
     client.post('/support', { subject: 'أ', message: 'ب' }),
   );
   assert.deepEqual(countStatuses(responses), { 201: points, 429: 1 });
+});
+
+test('repeats of one ticket do not count towards the limit', async () => {
+  const client = await server.createUser();
+  const request = ['/support', { subject: 'أ', message: 'ب' }, buildIdempotencyHeader()];
+  const { points } = RATE_LIMITS.supportTicket;
+  await client.post(...request);
+  const responses = await runInParallel(points, () => client.post(...request));
+  assert.deepEqual(countStatuses(responses), { 201: points });
 });

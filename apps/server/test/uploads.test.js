@@ -4,6 +4,7 @@ import { request as createRequest } from 'node:http';
 import { test } from 'node:test';
 import { MAX_FILE_BYTES } from '@mizalla/rules/constants';
 import sharp from 'sharp';
+import { RATE_LIMITS } from '../src/common/rate-limits.service.js';
 import { STORAGE_QUOTA_BYTES } from '../src/media/uploads.service.js';
 import { assertError, assertFieldError } from './support/api-client.js';
 import { buildPdf } from './support/build-pdf.js';
@@ -198,6 +199,10 @@ test('a vehicle photo needs a vehicle', async () => {
   );
 });
 
+test('an empty vehicleId field counts as absent', async () => {
+  assert.equal((await uploadFile(owner, { vehicleId: '' })).vehicleId, null);
+});
+
 test('a vehicle photo cannot be a PDF', async () => {
   const { id: vehicleId } = await createVehicle(owner);
   assertError(
@@ -239,6 +244,19 @@ test('a PDF has a preview of each of its pages', async () => {
   await assertFirstPixelNear(await owner.downloadFile(id, '?size=preview'), RED);
   await assertFirstPixelNear(await owner.downloadFile(id, '?size=preview&page=2'), [0, 0, 255]);
   assertError(await owner.get(`/media/${id}/link?size=preview&page=3`), 404, 'not_found');
+});
+
+test("previews of a user's PDFs are rate limited", async (testContext) => {
+  const { id } = await uploadFile(owner, { bytes: await buildPdf() });
+  const { url } = await owner.getBody(`/media/${id}/link?size=preview`);
+  await owner.getBody(url);
+  const previewCounts = server.environment.database('rate_limits').whereLike('key', 'pdfPreview:%');
+  await previewCounts.clone().update({ points: RATE_LIMITS.pdfPreview.points });
+  testContext.after(async () => {
+    await previewCounts.delete();
+  });
+
+  assertError(await owner.get(url), 429, 'too_many_requests');
 });
 
 test('a huge PDF page is rendered at a bounded size', async () => {

@@ -15,6 +15,7 @@ export const RATE_LIMITS = {
   codeAttemptPerIp: { points: 3000, duration: HOUR_SECONDS },
   upload: { points: 1000, duration: HOUR_SECONDS },
   extraction: { points: 300, duration: HOUR_SECONDS },
+  pdfPreview: { points: 600, duration: HOUR_SECONDS },
   policySummary: { points: 300, duration: HOUR_SECONDS },
   supportTicket: { points: 30, duration: HOUR_SECONDS },
   dataExport: { points: 20, duration: HOUR_SECONDS },

@@ -1,12 +1,15 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import pLimit from 'p-limit';
 import { ApiError, requireFound } from '../common/http/api-error.js';
 import { renderPdfPage } from '../common/imaging/pdf-renderer.js';
 import { CLOCK, DATABASE, KEYRING, SETTINGS } from '../common/injection-tokens.js';
+import { RateLimitsService } from '../common/rate-limits.service.js';
 import { FileContentsService } from './file-contents.service.js';
 import { getFileName, JPEG_MIME_TYPE, PDF_MIME_TYPE } from './media-file.js';
 
 const LINK_LIFETIME_SECONDS = 15 * 60;
 const PREVIEW_JPEG_QUALITY = 88;
+const MAX_CONCURRENT_PREVIEWS = 2;
 
 function serializeLink(mediaId, { size, page, expires }) {
   return JSON.stringify([mediaId, size, page, expires]);
@@ -19,14 +22,18 @@ function hasRendition(file, { size, page }) {
 
 /** Issues and redeems signed links, which need no session. */
 @Injectable()
-@Dependencies(DATABASE, KEYRING, CLOCK, SETTINGS, FileContentsService)
+@Dependencies(DATABASE, KEYRING, CLOCK, SETTINGS, FileContentsService, RateLimitsService)
 export class FileLinksService {
-  constructor(database, keyring, clock, settings, fileContents) {
+  // A queued preview holds no file in memory and delays no upload or extraction.
+  #limitPreviews = pLimit(MAX_CONCURRENT_PREVIEWS);
+
+  constructor(database, keyring, clock, settings, fileContents, rateLimits) {
     this.database = database;
     this.keyring = keyring;
     this.clock = clock;
     this.settings = settings;
     this.fileContents = fileContents;
+    this.rateLimits = rateLimits;
   }
 
   /** A reviewer may open another user's file only once it has been submitted. */
@@ -55,25 +62,29 @@ export class FileLinksService {
       return { bytes, mimeType: JPEG_MIME_TYPE };
     }
 
-    const bytes = await this.fileContents.readContents(file);
-    if (file.mimeType !== PDF_MIME_TYPE) return { bytes, mimeType: file.mimeType };
-    if (query.size === 'original') {
-      return { bytes, mimeType: PDF_MIME_TYPE, fileName: getFileName(file) };
+    const isPdf = file.mimeType === PDF_MIME_TYPE;
+    if (isPdf && query.size === 'preview') {
+      await this.rateLimits.consumePoint('pdfPreview', file.ownerId);
+      const bytes = await this.#limitPreviews(() => this.#renderPreview(file, Number(query.page)));
+      return { bytes, mimeType: JPEG_MIME_TYPE };
     }
-
-    const { image } = await renderPdfPage(bytes, { pageNumber: Number(query.page) }).catch(() => {
-      throw new ApiError(422, 'file_corrupt');
-    });
     return {
-      bytes: await image.jpeg({ quality: PREVIEW_JPEG_QUALITY }).toBuffer(),
-      mimeType: JPEG_MIME_TYPE,
+      bytes: await this.fileContents.readContents(file),
+      mimeType: file.mimeType,
+      fileName: isPdf ? getFileName(file) : undefined,
     };
   }
 
+  async #renderPreview(file, pageNumber) {
+    const bytes = await this.fileContents.readContents(file);
+    const { image } = await renderPdfPage(bytes, { pageNumber }).catch(() => {
+      throw new ApiError(422, 'file_corrupt');
+    });
+    return image.jpeg({ quality: PREVIEW_JPEG_QUALITY }).toBuffer();
+  }
+
   #isValidLink(mediaId, query) {
-    if (!/^[0-9a-f]{64}$/.test(query.signature)) {
-      return false;
-    }
+    if (!/^[0-9a-f]{64}$/.test(query.signature)) return false;
     const signature = Buffer.from(query.signature, 'hex');
     return (
       this.keyring.verifyHash('fileLink', serializeLink(mediaId, query), signature) &&

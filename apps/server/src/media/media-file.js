@@ -17,6 +17,7 @@ export const MEDIA_FILE_FIELDS = [
   'ownerId',
   'vehicleId',
   'kind',
+  'storageKey',
   'mimeType',
   'sizeBytes',
   'pageCount',

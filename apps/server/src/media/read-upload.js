@@ -1,7 +1,7 @@
 import { MAX_FILE_BYTES } from '@mizalla/rules/constants';
 import { mediaUploadSchema } from '@mizalla/rules/schemas';
 import { ApiError, createFieldError } from '../common/http/api-error.js';
-import { parseInput } from '../common/http/parse-input.js';
+import { parseTextFields } from '../common/http/parse-input.js';
 
 const MAX_REQUEST_BYTES = MAX_FILE_BYTES + 64 * 1024;
 
@@ -43,5 +43,5 @@ export async function readUpload(request) {
   }
   const { file, ...fields } = await readParts(request);
   if (!Buffer.isBuffer(file)) throw createFieldError(400, 'file', 'file_required');
-  return { ...parseInput(mediaUploadSchema, fields), bytes: file };
+  return { ...parseTextFields(mediaUploadSchema, fields), bytes: file };
 }

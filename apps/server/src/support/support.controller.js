@@ -2,15 +2,13 @@ import { supportTicketSchema } from '@mizalla/rules/schemas';
 import { Bind, Controller, Dependencies, Get, Post } from '@nestjs/common';
 import { AllowAnyone, AllowUsers } from '../common/http/access.js';
 import { Caller, IdempotencyKey, ValidBody } from '../common/http/parameters.js';
-import { RateLimitsService } from '../common/rate-limits.service.js';
 import { SupportService } from './support.service.js';
 
 @Controller('support')
-@Dependencies(SupportService, RateLimitsService)
+@Dependencies(SupportService)
 export class SupportController {
-  constructor(support, rateLimits) {
+  constructor(support) {
     this.support = support;
-    this.rateLimits = rateLimits;
   }
 
   @Get('contact')
@@ -22,8 +20,7 @@ export class SupportController {
   @Post()
   @AllowUsers()
   @Bind(Caller(), ValidBody(supportTicketSchema), IdempotencyKey())
-  async createTicket(caller, content, idempotencyKey) {
-    await this.rateLimits.consumePoint('supportTicket', caller.id);
+  createTicket(caller, content, idempotencyKey) {
     return this.support.createTicket(caller.id, content, idempotencyKey);
   }
 }

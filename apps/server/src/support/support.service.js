@@ -6,14 +6,24 @@ import { runWithOwnerLock } from '../common/database/lock-owner.js';
 import { ENCRYPTED_COLUMNS } from '../common/encryption/encrypted-columns.js';
 import { CLOCK, DATABASE, KEYRING, MAILER, SETTINGS } from '../common/injection-tokens.js';
 import { JobsService } from '../common/jobs.service.js';
+import { RateLimitsService } from '../common/rate-limits.service.js';
 import { UsersService } from '../users/users.service.js';
 
 const MAIL_TASK = 'send_ticket_mail';
 
 @Injectable()
-@Dependencies(DATABASE, KEYRING, CLOCK, SETTINGS, MAILER, JobsService, UsersService)
+@Dependencies(
+  DATABASE,
+  KEYRING,
+  CLOCK,
+  SETTINGS,
+  MAILER,
+  JobsService,
+  UsersService,
+  RateLimitsService,
+)
 export class SupportService {
-  constructor(database, keyring, clock, settings, mailer, jobs, users) {
+  constructor(database, keyring, clock, settings, mailer, jobs, users, rateLimits) {
     this.database = database;
     this.keyring = keyring;
     this.clock = clock;
@@ -21,6 +31,7 @@ export class SupportService {
     this.mailer = mailer;
     this.jobs = jobs;
     this.users = users;
+    this.rateLimits = rateLimits;
   }
 
   onModuleInit() {
@@ -31,8 +42,11 @@ export class SupportService {
     return { email: this.settings.supportEmail, phone: this.settings.supportPhone };
   }
 
-  createTicket(userId, content, idempotencyKey) {
+  async createTicket(userId, content, idempotencyKey) {
     const requestHashes = createRequestHashes(userId, idempotencyKey, content);
+    const isRepeat = await findEarlierResult(this.database('support_tickets'), requestHashes);
+    if (!isRepeat) await this.rateLimits.consumePoint('supportTicket', userId);
+
     return runWithOwnerLock(this.database, userId, async (transaction) => {
       const earlierTicket = await findEarlierResult(transaction('support_tickets'), requestHashes);
       if (earlierTicket) return this.#presentTicket(earlierTicket);

@@ -5,7 +5,7 @@ import { ApiBody, ApiHeader, ApiParam, ApiQuery } from '@nestjs/swagger';
 import { z } from 'zod';
 import { requireFound } from './api-error.js';
 import { convertToJsonSchema } from './openapi.js';
-import { parseInput } from './parse-input.js';
+import { parseInput, parseTextFields } from './parse-input.js';
 
 const idempotencyHeaderSchema = z.object({ 'idempotency-key': idSchema.optional() });
 
@@ -46,11 +46,7 @@ export function ValidBody(schemaOrFactory) {
 export function ValidQuery(querySchema) {
   const properties = Object.entries(convertToJsonSchema(querySchema).properties);
   return createParameter(
-    (request) => {
-      // `?status=` means the same as no `status`.
-      const filledEntries = Object.entries(request.query).filter(([, value]) => value !== '');
-      return parseInput(querySchema, Object.fromEntries(filledEntries));
-    },
+    (request) => parseTextFields(querySchema, request.query),
     properties.map(([name, schema]) => ApiQuery({ name, schema, required: false })),
   );
 }

@@ -1,4 +1,5 @@
 import { validateInput } from '@mizalla/rules/validation';
+import { omitBy } from 'es-toolkit/object';
 import { ApiError } from './api-error.js';
 
 const latestSchemaByFactory = new Map();
@@ -17,4 +18,12 @@ export function parseInput(schemaOrFactory, input, today) {
   const { data, fieldErrors } = validateInput(resolveSchema(schemaOrFactory, today), input ?? {});
   if (fieldErrors) throw new ApiError(400, 'invalid_input', { fieldErrors });
   return data;
+}
+
+/** Parses query or multipart `fields`, in which an empty value means the same as an absent one. */
+export function parseTextFields(schema, fields) {
+  return parseInput(
+    schema,
+    omitBy(fields, (value) => value === ''),
+  );
 }
