@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { addDefaultRole } from '../src/common/database/connection.js';
 import { openSetupConnection } from '../src/common/database/prepare-database.js';
 import { OperatorError } from '../src/common/operator-error.js';
@@ -12,14 +13,13 @@ export function replaceDatabaseName(databaseUrl, databaseName) {
   return url.href;
 }
 
-/**
- * Runs `buildStatement(quotedName)` for the database of `databaseUrl`, from
- * outside that database.
- */
-async function runDatabaseStatement(databaseUrl, buildStatement) {
+function getDatabaseName(databaseUrl) {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+/** Runs `statement` on the server of `databaseUrl`, from outside that database. */
+async function runMaintenanceStatement(databaseUrl, statement) {
   const client = await openSetupConnection(replaceDatabaseName(databaseUrl, 'postgres'));
-  const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
-  const statement = buildStatement(client.escapeIdentifier(databaseName));
   try {
     await client.query(statement);
   } catch (error) {
@@ -35,14 +35,22 @@ export async function createDatabaseIfMissing(databaseUrl) {
     await client.end();
   } catch (error) {
     if (error.cause?.code !== UNDEFINED_DATABASE) throw error;
+    const quotedName = pg.escapeIdentifier(getDatabaseName(databaseUrl));
     // A cluster that was initialised without a locale defaults to SQL_ASCII.
-    await runDatabaseStatement(
+    await runMaintenanceStatement(
       databaseUrl,
-      (name) => `create database ${name} template template0 encoding 'UTF8'`,
+      `create database ${quotedName} template template0 encoding 'UTF8'`,
     );
   }
 }
 
-export function dropDatabase(databaseUrl) {
-  return runDatabaseStatement(databaseUrl, (name) => `drop database ${name} with (force)`);
+export async function dropDatabase(databaseUrl) {
+  const name = getDatabaseName(databaseUrl);
+  // WITH (FORCE) fails for a role that is no superuser while an autovacuum worker is connected.
+  await runMaintenanceStatement(
+    databaseUrl,
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = ${pg.escapeLiteral(name)} and usename = current_user`,
+  );
+  await runMaintenanceStatement(databaseUrl, `drop database ${pg.escapeIdentifier(name)}`);
 }

@@ -12,7 +12,6 @@ async function startProxiedServer(testContext) {
   const environment = await createEnvironment(testContext);
   const proxy = await startDatabaseProxy(environment);
   const server = await startServer(environment, { DATABASE_URL: proxy.url });
-  await environment.drainJobs();
 
   async function restoreDatabase() {
     await proxy.start();

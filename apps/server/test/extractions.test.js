@@ -156,6 +156,24 @@ test('an attempt that a stopped instance left pending fails at the time limit an
   assert.equal((await extractFields(mediaFileId)).body.status, 'done');
 });
 
+test('a queued file is not read after its owner withdraws consent', async () => {
+  const client = await server.createUser();
+  await grantReadingConsent(client);
+  const queuedFile = await uploadFile(client);
+  const { tracker, release } = setBlockedReader();
+  const runningExtractions = runInParallel(MAX_CONCURRENT_READS, extractNewFile);
+  await waitUntil(() => tracker.callCount() === MAX_CONCURRENT_READS);
+  const queuedExtraction = extractFields(queuedFile.id, client);
+  await waitUntil(() => database('extractions').where({ mediaFileId: queuedFile.id }).first());
+
+  await client.put('/me/reading-consent', { granted: false });
+  release();
+  await runningExtractions;
+
+  assert.equal((await queuedExtraction).body.status, 'failed');
+  assert.equal(tracker.callCount(), MAX_CONCURRENT_READS);
+});
+
 test('lists answer while 50 extractions hang, and the reader gets a bounded number', async () => {
   const files = [];
   while (files.length < 50) files.push(await uploadFile(owner));

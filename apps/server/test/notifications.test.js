@@ -146,13 +146,28 @@ test("a phone's next user gets none of the earlier user's pushes", async () => {
   assert.deepEqual(gateway.findPushes(token), []);
 });
 
-test('signing out cancels a push that awaits its retry', async () => {
+test('signing out cancels the retry of a push', async () => {
   const { owner, application, token } = await prepareDecision();
-  gateway.queuedReplies.push({ status: 502, body: {} });
+  let sendReply;
+  gateway.queuedReplies.push(
+    new Promise((resolve) => {
+      sendReply = resolve;
+    }),
+  );
   await rejectApplication(reviewer, application);
   await waitUntil(() => gateway.findPushes(token).length > 0);
+
   await owner.post('/auth/sign-out');
-  const pushCount = gateway.findPushes(token).length;
+  sendReply({ status: 502, body: {} });
   await environment.drainJobs();
-  assert.equal(gateway.findPushes(token).length, pushCount);
+
+  assert.equal(gateway.findPushes(token).length, 1);
+});
+
+test('a submission is pushed but not mailed', async () => {
+  const { owner, token } = await prepareDecision();
+  await submitApplication(owner);
+  await environment.drainJobs();
+  assert.equal(gateway.findPushes(token).length, 1);
+  assert.deepEqual(environment.inbox.findMessages(owner.user.email), []);
 });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { strFromU8, unzipSync } from 'fflate';
 import { SESSION_LIFETIME_MS } from '../src/auth/sessions.service.js';
+import { JobsService } from '../src/common/jobs.service.js';
 import { ABANDONED_UPLOAD_AGE_MS } from '../src/media/media.service.js';
 import { RetentionService } from '../src/privacy/retention.service.js';
 import { UsersService } from '../src/users/users.service.js';
@@ -18,7 +19,6 @@ import {
   uploadFile,
 } from './support/scenarios.js';
 import { setUpServer } from './support/test-server.js';
-import { waitUntil } from './support/wait-until.js';
 
 const server = await setUpServer();
 const { environment } = server;
@@ -109,15 +109,15 @@ test('deleting an account leaves none of its rows or files', async () => {
   assertError(await owner.get('/me'), 401, 'unauthenticated');
 });
 
-test('deleting an account removes its code, its counts and its waiting jobs', async (testContext) => {
+test('deleting an account removes its code, its counts and its queued jobs', async () => {
   const owner = await server.createUser();
   await environment.drainJobs();
   await database('rate_limits').delete();
   await server.anonymous.post('/auth/email-code', { email: owner.user.email });
-  testContext.mock.method(server.mailer, 'sendMail', () => Promise.reject(new Error('ETIMEDOUT')));
-  await owner.post('/support', { subject: 'أ', message: 'ب' });
+  await uploadFile(owner);
+  // No worker runs this task, so its job stays queued.
+  await server.app.get(JobsService).enqueueUserJob(database, owner.user.id, 'unregistered', {});
   const userJobs = database('graphile_worker.jobs').whereLike('key', `${owner.user.id}%`);
-  await waitUntil(() => userJobs.clone().whereNotNull('last_error').first());
 
   await owner.delete('/me');
   assert.deepEqual([await userJobs, await database('sign_in_codes')], [[], []]);

@@ -70,6 +70,14 @@ test('isNew stays true until the profile is saved', async () => {
   assert.equal((await signIn(email)).isNew, false);
 });
 
+test('signing in after an account deletion creates a new account', async () => {
+  const client = await server.createUser();
+  await client.delete('/me');
+  const { isNew, user } = await signIn(client.user.email);
+  assert.equal(isNew, true);
+  assert.notEqual(user.id, client.user.id);
+});
+
 test('an address in capitals opens the same account', async () => {
   const email = generateEmail();
   assert.equal((await signIn(email.toUpperCase())).user.id, (await signIn(email)).user.id);

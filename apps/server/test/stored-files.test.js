@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
-import { copyFile, readFile, writeFile } from 'node:fs/promises';
+import { copyFile, readFile, rm, writeFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { FileContentsService } from '../src/media/file-contents.service.js';
 import { assertError } from './support/api-client.js';
 import { JPEG_BYTES } from './support/builders.js';
 import { submitApplication, uploadFile } from './support/scenarios.js';
-import { setUpServer } from './support/test-server.js';
+import { setUpServer, startServer } from './support/test-server.js';
 
 const server = await setUpServer();
 const { anonymous, environment, fileStore } = server;
@@ -127,6 +127,20 @@ test('a failed purge is retried', async (testContext) => {
   await owner.delete(`/media/${id}`);
   await environment.drainJobs();
   assert.deepEqual(await environment.findStoredPaths(id), []);
+});
+
+test('a purge that was interrupted after one object finishes at the next start', async () => {
+  const { id, storedPath } = await uploadAndLink();
+  await environment.database('purge_pauses').insert({ endsAt: 'infinity' });
+  await owner.delete(`/media/${id}`);
+  await environment.drainJobs();
+  await environment.database('purge_pauses').delete();
+  await rm(storedPath);
+
+  await startServer(environment);
+
+  assert.deepEqual(await environment.findStoredPaths(id), []);
+  assert.deepEqual(await environment.database('file_deletions'), []);
 });
 
 test('a purge leaves an upload in progress alone', async (testContext) => {

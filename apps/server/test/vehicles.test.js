@@ -53,6 +53,13 @@ test('pages list every vehicle once, newest first', async () => {
   assert.deepEqual(await collectIds(client, '/vehicles?limit=2'), expectedIds);
 });
 
+test('a page has 20 items by default and 100 at most', async () => {
+  const client = await server.createUser();
+  for (let vehicleCount = 0; vehicleCount < 101; vehicleCount += 1) await createVehicle(client);
+  assert.equal((await client.getBody('/vehicles')).items.length, 20);
+  assert.equal((await client.getBody('/vehicles?limit=101')).items.length, 100);
+});
+
 test('pages skip no vehicle when creation times are equal', async () => {
   const client = await server.createUser();
   await runInParallel(5, () => createVehicle(client));

@@ -25,8 +25,8 @@ const REVIEW_DURATION_DAYS = 0.13;
 
 /** Replays the demo people's history through the real services, moving the clock as it goes. */
 class DemoSeeder {
-  #startTime = Date.now();
-  #today = getRiyadhDate(this.#startTime);
+  #startTime;
+  #today;
   #insurerIds = {};
   #reviewerId;
 
@@ -36,6 +36,8 @@ class DemoSeeder {
     this.reader = reader;
     this.database = app.get(DATABASE);
     this.users = app.get(UsersService);
+    this.#startTime = clock.getCurrentTime().getTime();
+    this.#today = getRiyadhDate(this.#startTime);
   }
 
   async seedInsurers() {
@@ -167,10 +169,11 @@ class DemoSeeder {
 
 /** Adds the demo insurers and people that are missing. Call it before the app starts its jobs. */
 export async function seedDemoData(app, { clock, reader }) {
+  const clockOffsetMs = clock.getCurrentTime() - Date.now();
   const seeder = new DemoSeeder(app, { clock, reader });
   await seeder.seedInsurers();
   await seeder.seedReviewer();
   for (const applicant of DEMO_APPLICANTS) await seeder.seedApplicant(applicant);
-  clock.setCurrentTime(null);
+  clock.setCurrentTime(Date.now() + clockOffsetMs);
   await app.get(RenewalRemindersService).sendDueReminders();
 }

@@ -4,6 +4,7 @@ import { createSwitchableReader, standInReader } from '../../dev/stand-in-reader
 import { createAdapters } from '../../src/adapters/create-adapters.js';
 import { prepareDatabase } from '../../src/common/database/prepare-database.js';
 import { DATABASE } from '../../src/common/injection-tokens.js';
+import { JobsService } from '../../src/common/jobs.service.js';
 import { createLogger } from '../../src/common/logger.js';
 import { createApp } from '../../src/create-app.js';
 import { readSettings } from '../../src/settings.js';
@@ -12,6 +13,7 @@ import { TODAY } from './builders.js';
 import { TestEnvironment } from './test-environment.js';
 
 const START_TIME = `${TODAY}T09:00:00Z`;
+const UNMATCHABLE_CRON_PATTERN = '0 0 31 2 *';
 
 /** Returns the lowest count of several runs, because background jobs share the connection pool. */
 async function countQueries(database, sendRequest) {
@@ -24,6 +26,13 @@ async function countQueries(database, sendRequest) {
     queryCounts.push(onQuery.mock.callCount());
   }
   return Math.min(...queryCounts);
+}
+
+/** Cron follows the real time, so it could delete sessions while a test has advanced the clock. */
+function disableCron(jobs) {
+  const registerPeriodicTask = jobs.registerPeriodicTask.bind(jobs);
+  jobs.registerPeriodicTask = (taskName, _cronPattern, runBatch) =>
+    registerPeriodicTask(taskName, UNMATCHABLE_CRON_PATTERN, runBatch);
 }
 
 /** Starts an instance in this process, with real adapters apart from the clock and the reader. */
@@ -42,8 +51,10 @@ export async function startServer(environment, variables) {
   const adapters = { ...(await createAdapters(settings)), logger, clock, reader };
 
   const app = await createApp(settings, adapters);
+  disableCron(app.get(JobsService));
   await app.listen(0, '127.0.0.1');
   environment.addCleanup(() => app.close());
+  await environment.drainJobs();
   settings.publicUrl = await app.getUrl();
 
   const server = {
