@@ -3,10 +3,7 @@ import { readSpecimen } from './specimens.js';
 const HIGH_CONFIDENCE = 0.95;
 export const LOW_CONFIDENCE = 0.55;
 
-/**
- * Builds a reader's result from plain values. `overrides` maps a key to `{value?,
- * confidence?}`.
- */
+/** Builds a reader's result from `values`. `overrides` maps a key to `{value?, confidence?}`. */
 export function buildReading(kind, values, overrides = {}) {
   const entries = Object.entries(values).map(([key, value]) => [
     key,

@@ -137,7 +137,7 @@ test('a rejected application can be submitted again with the same documents', as
   assert.equal((await sendApplication({ vehicleId })).status, 201);
 });
 
-test('a reference that collides is drawn again', async (testContext) => {
+test('a reference that collides is regenerated', async (testContext) => {
   const { database } = server.environment;
   const { reference } = await submitApplication(owner);
   await database.raw(`

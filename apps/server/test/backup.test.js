@@ -13,8 +13,7 @@ import { createEnvironment, startServer } from './support/test-server.js';
 const manual = await readFile(new URL('../../../docs/backup.md', import.meta.url), 'utf8');
 const [backupScript, restoreScript] = manual.match(/(?<=```sh\n)[^`]+/g);
 
-// `npm run admin -- …` runs the build, which this suite does not need, so it is
-// mapped to the source.
+// Maps `npm run admin -- …` to the source, so that this suite needs no build.
 const NPM_FUNCTION = 'npm() { node --import ./tools/register.js src/admin.js "${@:4}"; }';
 
 function runScript(script, environment, backupDirectory) {

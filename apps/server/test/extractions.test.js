@@ -29,14 +29,14 @@ function setReader(readDocument) {
   return reader.readDocument.mock;
 }
 
-/** Installs a reader that ignores its signal and answers only after `release`. */
+/** Installs a reader that ignores its signal and answers only after `unblockReader`. */
 function setBlockedReader() {
-  let release;
-  const released = new Promise((resolve) => {
-    release = resolve;
+  let unblockReader;
+  const unblocked = new Promise((resolve) => {
+    unblockReader = resolve;
   });
-  const tracker = setReader((request) => released.then(() => standInReader.readDocument(request)));
-  return { tracker, release };
+  const tracker = setReader((request) => unblocked.then(() => standInReader.readDocument(request)));
+  return { tracker, unblockReader };
 }
 
 async function extractNewFile() {
@@ -126,12 +126,12 @@ test('a reader that exceeds the time limit is aborted, and its late result is ig
   const { extractionTimeoutMs } = server.settings;
   testContext.after(() => Object.assign(server.settings, { extractionTimeoutMs }));
   server.settings.extractionTimeoutMs = 1500;
-  const { tracker, release } = setBlockedReader();
+  const { tracker, unblockReader } = setBlockedReader();
   const documents = await uploadDocuments(owner);
 
   assert.equal((await extractFields(documents.license)).body.error, 'timeout');
   assert.ok(tracker.calls.every((call) => call.arguments[0].signal.aborted));
-  release();
+  unblockReader();
   const { id } = await submitApplication(owner, { documents });
   const { review } = await (await server.createReviewer()).getBody(`/applications/${id}`);
   assert.equal(review.extractions.license.error, 'timeout');
@@ -160,14 +160,14 @@ test('a queued file is not read after its owner withdraws consent', async () => 
   const client = await server.createUser();
   await grantReadingConsent(client);
   const queuedFile = await uploadFile(client);
-  const { tracker, release } = setBlockedReader();
+  const { tracker, unblockReader } = setBlockedReader();
   const runningExtractions = runInParallel(MAX_CONCURRENT_READS, extractNewFile);
   await waitUntil(() => tracker.callCount() === MAX_CONCURRENT_READS);
   const queuedExtraction = extractFields(queuedFile.id, client);
   await waitUntil(() => database('extractions').where({ mediaFileId: queuedFile.id }).first());
 
   await client.put('/me/reading-consent', { granted: false });
-  release();
+  unblockReader();
   await runningExtractions;
 
   assert.equal((await queuedExtraction).body.status, 'failed');
@@ -177,7 +177,7 @@ test('a queued file is not read after its owner withdraws consent', async () => 
 test('lists answer while 50 extractions hang, and the reader gets a bounded number', async () => {
   const files = [];
   while (files.length < 50) files.push(await uploadFile(owner));
-  const { tracker, release } = setBlockedReader();
+  const { tracker, unblockReader } = setBlockedReader();
   const extractions = Promise.all(files.map(({ id }) => extractFields(id)));
   await waitUntil(
     async () => (await database('extractions').where({ status: 'pending' })).length === 50,
@@ -186,6 +186,6 @@ test('lists answer while 50 extractions hang, and the reader gets a bounded numb
 
   assert.equal((await owner.get('/vehicles')).status, 200);
   assert.equal(tracker.callCount(), MAX_CONCURRENT_READS);
-  release();
+  unblockReader();
   await extractions;
 });

@@ -22,7 +22,7 @@ await writeFile(path.join(webDirectory, '_expo/entry-1a2b.js'), SCRIPT);
 await writeFile(path.join(webDirectory, '_expo/entry-1a2b.js.br'), brotliCompressSync(SCRIPT));
 await writeFile(path.join(environment.directory, 'outside.txt'), 'outside');
 
-test('/ and /app lead to /app/', async () => {
+test('/ and /app redirect to /app/', async () => {
   for (const url of ['/', '/app']) {
     assert.equal((await anonymous.get(url)).headers.get('location'), '/app/');
   }

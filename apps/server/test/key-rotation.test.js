@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { unzipSync } from 'fflate';
 import { ENCRYPTED_COLUMNS } from '../src/common/encryption/encrypted-columns.js';
+import { UsersService } from '../src/users/users.service.js';
 import { collectIds } from './support/api-client.js';
 import { buildProfile } from './support/builders.js';
 import { populateAccount } from './support/scenarios.js';
@@ -9,7 +10,6 @@ import { runEntry } from './support/server-process.js';
 import { generateKey } from './support/test-environment.js';
 import { createEnvironment, startServer } from './support/test-server.js';
 import { waitUntil } from './support/wait-until.js';
-import { UsersService } from '../src/users/users.service.js';
 
 const NEW_KEY = generateKey('second');
 

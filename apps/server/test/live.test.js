@@ -9,10 +9,7 @@ import { waitUntil } from './support/wait-until.js';
 
 const server = await setUpServer();
 
-/**
- * Events arrive in commit order, so the client's own event proves that earlier
- * ones were withheld.
- */
+/** Events arrive in commit order, so the client's own event proves the earlier one was filtered. */
 async function assertReceivesOnlyOwnEvents(client, { messages }) {
   await submitApplication(await server.createUser());
   const { id } = await submitApplication(client);
@@ -37,7 +34,7 @@ test('a decision on one instance reaches the owner on another', async () => {
   });
 });
 
-test('a reviewer hears of a new application', async () => {
+test('a reviewer receives the event of a new application', async () => {
   const { messages } = await (await server.createReviewer()).openLiveSocket();
   const { id } = await submitApplication(await server.createUser());
   assert.deepEqual(await waitUntil(() => messages[1]), {
@@ -47,12 +44,12 @@ test('a reviewer hears of a new application', async () => {
   });
 });
 
-test("an applicant hears nothing of another's application", async () => {
+test("an applicant receives no event of another user's application", async () => {
   const client = await server.createUser();
   await assertReceivesOnlyOwnEvents(client, await client.openLiveSocket());
 });
 
-test("a demoted reviewer's open socket hears no more of others' applications", async () => {
+test("a demoted reviewer's open socket receives no events of other users", async () => {
   const client = await server.createReviewer();
   const connection = await client.openLiveSocket();
   await server.environment.users.setRole(client.user.id, 'applicant');

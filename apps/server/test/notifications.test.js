@@ -109,7 +109,7 @@ for (const [name, reply] of [
   });
 }
 
-test('an unregistered token is forgotten', async () => {
+test('an unregistered token is deleted', async () => {
   const { owner, application, token } = await prepareDecision('ios');
   gateway.queuedReplies.push(buildFailedReply('Unregistered'));
   await rejectAndDeliver(application);

@@ -103,7 +103,7 @@ test("a summary shows the insurer's logo", async () => {
   assert.ok((await owner.getBody(`/policies/${id}/summary`)).includes('/Subtype /Image'));
 });
 
-test('a summary of 30 long rows runs on to more pages and omits none', async () => {
+test('a summary of 30 long rows spans several pages and omits none', async () => {
   const markers = Array.from({ length: 30 }, (_, index) => `ROW${index}END`);
   const coverage = markers.map((marker) => ({ item: `${'Extra cover '.repeat(10)}${marker}` }));
   const pages = await readSummaryPages(await issuePolicy(owner, reviewer, { terms: { coverage } }));

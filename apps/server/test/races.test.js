@@ -17,10 +17,7 @@ const server = await setUpServer();
 const { environment } = server;
 const reviewer = await server.createReviewer();
 
-/**
- * Starts the requests together, beginning with a different one each round. Returns
- * their statuses.
- */
+/** Sends the requests concurrently, rotating their order each round, and returns the statuses. */
 async function raceRequests(roundIndex, requestSenders) {
   const responses = [];
   for (let offset = 0; offset < requestSenders.length; offset += 1) {
@@ -42,9 +39,9 @@ function testRepeatedly(name, runRound) {
 
 testRepeatedly(
   'either a submission or the deletion of its vehicle succeeds',
-  async (owner, race) => {
+  async (owner, sendConcurrently) => {
     const body = await prepareApplication(owner);
-    const statuses = await race([
+    const statuses = await sendConcurrently([
       () => owner.post('/applications', body),
       () => owner.delete(`/vehicles/${body.vehicleId}`),
     ]);
@@ -54,9 +51,9 @@ testRepeatedly(
 
 testRepeatedly(
   'either a submission or the deletion of its document succeeds',
-  async (owner, race) => {
+  async (owner, sendConcurrently) => {
     const body = await prepareApplication(owner);
-    const statuses = await race([
+    const statuses = await sendConcurrently([
       () => owner.post('/applications', body),
       () => owner.delete(`/media/${body.documents.license}`),
     ]);
@@ -66,10 +63,10 @@ testRepeatedly(
 
 testRepeatedly(
   'a decision, a submission and a vehicle deletion do not deadlock',
-  async (owner, race) => {
+  async (owner, sendConcurrently) => {
     const body = await prepareApplication(owner);
     const application = await submitApplication(owner, body);
-    const statuses = await race([
+    const statuses = await sendConcurrently([
       () => sendRejection(reviewer, application),
       () => owner.post('/applications', body),
       () => owner.delete(`/vehicles/${body.vehicleId}`),
@@ -80,13 +77,13 @@ testRepeatedly(
 
 testRepeatedly(
   "two reviewers decide each other's applications while deleting their accounts",
-  async (_owner, race) => {
+  async (_owner, sendConcurrently) => {
     const [first, second] = [await server.createReviewer(), await server.createReviewer()];
     const [firstApplication, secondApplication] = [
       await submitApplication(first),
       await submitApplication(second),
     ];
-    const statuses = await race([
+    const statuses = await sendConcurrently([
       () => sendAcceptance(first, secondApplication),
       () => sendAcceptance(second, firstApplication),
       () => first.delete('/me'),
@@ -98,11 +95,11 @@ testRepeatedly(
 
 testRepeatedly(
   'an account deletion that races other requests leaves no row or file',
-  async (owner, race) => {
+  async (owner, sendConcurrently) => {
     await grantReadingConsent(owner);
     const application = await submitApplication(owner);
     const secondBody = await prepareApplication(owner);
-    const statuses = await race([
+    const statuses = await sendConcurrently([
       () => owner.delete('/me'),
       () => owner.uploadFile({ kind: 'license', bytes: JPEG_BYTES }),
       () => owner.post(`/media/${application.documents.license.id}/extract`),

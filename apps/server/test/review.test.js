@@ -173,7 +173,7 @@ test('a policy number is unique per insurer', async () => {
   );
 });
 
-test('a late reviewer is told the decision', async () => {
+test('a second decision gets 409 with the current status', async () => {
   const response = await sendAcceptance(reviewer, searchedApplication);
   assertError(response, 409, 'application_already_decided');
   assert.deepEqual(response.body.details, { status: 'rejected' });

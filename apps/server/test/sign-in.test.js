@@ -90,7 +90,7 @@ test('the right code works on the third attempt', async () => {
   assert.equal((await verifyCode(email, code)).status, 200);
 });
 
-test('of 20 parallel wrong guesses only three count, and they void the code', async () => {
+test('of 20 parallel wrong guesses only three count, and they invalidate the code', async () => {
   const email = generateEmail();
   const code = await requestCode(email);
   await queryLimit('codeAttempt').delete();
@@ -202,7 +202,7 @@ test('SMTP 550 is reported on the email field', async () => {
   assertFieldError(await sendCodeRequest(email), 400, 'email');
 });
 
-test('a failed send voids its code, spends no hourly count and keeps the resend wait', async () => {
+test('a failed send deletes its code, refunds the hourly count and keeps the resend delay', async () => {
   const email = generateEmail();
   smtpFaults.set(email, 451);
   await Promise.all([database('sign_in_codes').delete(), queryLimit('codeSend').delete()]);

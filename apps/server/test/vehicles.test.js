@@ -49,7 +49,10 @@ test('a list item has the shape of the detail', async () => {
 test('pages list every vehicle once, newest first', async () => {
   const client = await server.createUser();
   const expectedIds = [];
-  for (let index = 0; index < 5; index += 1) expectedIds.unshift((await createVehicle(client)).id);
+  while (expectedIds.length < 5) {
+    server.advanceClock(1000);
+    expectedIds.unshift((await createVehicle(client)).id);
+  }
   assert.deepEqual(await collectIds(client, '/vehicles?limit=2'), expectedIds);
 });
 
@@ -169,7 +172,7 @@ test('a vehicle with a policy cannot be deleted', async () => {
   assert.deepEqual(response.body.details, { policyId: id });
 });
 
-test('a rejected application stays whole after its vehicle is deleted', async () => {
+test('a rejected application is preserved after its vehicle is deleted', async () => {
   const { id: vehicleId, registration } = await createRegisteredVehicle();
   const documents = { ...(await uploadDocuments(owner)), registration: registration.id };
   const rejected = await rejectApplication(

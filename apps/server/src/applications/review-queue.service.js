@@ -48,10 +48,7 @@ export class ReviewQueueService {
     return { ...page, items, underReviewCount: await this.#countUnderReview() };
   }
 
-  /**
-   * Adds an indexed condition for each reading of `searchText`: ABJ123 is a
-   * reference or a plate.
-   */
+  /** Adds a condition per valid parse of `searchText`: ABJ123 is both a reference and a plate. */
   #addSearchConditions(conditions, searchText) {
     const reference = parseApplicationReference(searchText).value;
     const plate = parsePlate(searchText).value;

@@ -112,10 +112,7 @@ export class SubmissionsService {
     return getRiyadhDate(earlierApplication?.submittedAt ?? this.clock.getCurrentTime());
   }
 
-  /**
-   * The vehicle and profile are copied, so later edits cannot change what the
-   * reviewer decides on.
-   */
+  /** Copies `vehicle` and `profile`, so later edits cannot change a submitted application. */
   #buildColumns({ type, requestedStart, applicantData }, { vehicle, profile }) {
     const id = randomUUID();
     const submittedAt = this.clock.getCurrentTime();

@@ -66,10 +66,7 @@ export class SessionsService {
     await this.database('sessions').where('expiresAt', '<=', this.clock.getCurrentTime()).delete();
   }
 
-  /**
-   * A device's token belongs to its latest session, so its next user gets no earlier
-   * user's push.
-   */
+  /** Moves `token` from any earlier session, so a device gets no push for its previous user. */
   async setPushToken(sessionId, { token, platform }) {
     await this.database.transaction(async (transaction) => {
       await transaction.raw('select pg_advisory_xact_lock(hashtext(?))', [`push_token:${token}`]);

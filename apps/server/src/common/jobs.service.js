@@ -56,10 +56,7 @@ export class JobsService {
     };
   }
 
-  /**
-   * Runs `runBatch` at start-up and on a UTC `cronPattern`, and again while it
-   * returns `hasMore`.
-   */
+  /** Runs `runBatch` at start-up, on the UTC `cronPattern`, and while it returns `hasMore`. */
   registerPeriodicTask(taskName, cronPattern, runBatch) {
     this.#cronItems.push({ task: taskName, match: cronPattern, options: { jobKey: taskName } });
     this.registerTask(taskName, async () => {

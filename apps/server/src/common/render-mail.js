@@ -9,8 +9,8 @@ export function renderMail({ title, highlight, paragraphs }) {
   const html = `<!doctype html>
 <html lang="ar" dir="rtl">
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width"></head>
-<body style="margin:0;padding:24px 12px;background:${COLOURS.canvas}">
-<div dir="rtl" style="max-width:440px;margin:auto;padding:24px;border:1px solid ${COLOURS.line};border-radius:16px;background:${COLOURS.paper};color:${COLOURS.ink};font:16px/1.9 Tahoma,Arial,sans-serif;text-align:right">
+<body style="margin:0;padding:24px 12px;background:${COLOURS.background}">
+<div dir="rtl" style="max-width:440px;margin:auto;padding:24px;border:1px solid ${COLOURS.border};border-radius:16px;background:${COLOURS.surface};color:${COLOURS.text};font:16px/1.9 Tahoma,Arial,sans-serif;text-align:right">
 <p style="margin:0;color:${COLOURS.brand};font-size:22px;font-weight:bold">${PRODUCT_NAME}</p>
 <h1 style="margin:12px 0 0;font-size:20px">${escapeHtml(title)}</h1>
 ${highlightHtml}

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { downscaleImage } from '../common/imaging/open-image.js';
 
 const MAX_THUMBNAIL_BYTES = 39_000;
 
@@ -14,18 +15,14 @@ const ENCODINGS = [
   { sidePixels: 240, quality: 40 },
 ];
 
-export function fitWithin(image, sidePixels) {
-  return image.resize(sidePixels, sidePixels, { fit: 'inside', withoutEnlargement: true });
-}
-
 /** Returns the largest JPEG of the sharp pipeline `image` that is within MAX_THUMBNAIL_BYTES. */
 export async function createThumbnail(image) {
-  const { data, info } = await fitWithin(image, ENCODINGS[0].sidePixels)
+  const { data, info } = await downscaleImage(image, ENCODINGS[0].sidePixels)
     .raw()
     .toBuffer({ resolveWithObject: true });
   let thumbnail;
   for (const { sidePixels, quality } of ENCODINGS) {
-    thumbnail = await fitWithin(sharp(data, { raw: info }), sidePixels)
+    thumbnail = await downscaleImage(sharp(data, { raw: info }), sidePixels)
       .jpeg({ quality, quantisationTable: MOZJPEG_QUANTISATION_TABLE })
       .toBuffer();
     if (thumbnail.length <= MAX_THUMBNAIL_BYTES) break;

@@ -5,7 +5,7 @@ import { renderPdfPage } from '../common/imaging/pdf-renderer.js';
 import { CLOCK, DATABASE, KEYRING, SETTINGS } from '../common/injection-tokens.js';
 import { RateLimitsService } from '../common/rate-limits.service.js';
 import { FileContentsService } from './file-contents.service.js';
-import { getFileName, JPEG_MIME_TYPE, PDF_MIME_TYPE } from './media-file.js';
+import { getFileName, JPEG_MIME_TYPE, PDF_MIME_TYPE } from './file-types.js';
 
 const LINK_LIFETIME_SECONDS = 15 * 60;
 const PREVIEW_JPEG_QUALITY = 88;

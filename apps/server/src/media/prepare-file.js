@@ -1,9 +1,9 @@
 import pLimit from 'p-limit';
 import { createFieldError } from '../common/http/api-error.js';
-import { openImage } from '../common/imaging/open-image.js';
+import { downscaleImage, openImage } from '../common/imaging/open-image.js';
 import { renderPdfPage } from '../common/imaging/pdf-renderer.js';
-import { createThumbnail, fitWithin } from './create-thumbnail.js';
-import { detectMimeType, JPEG_MIME_TYPE, PDF_MIME_TYPE } from './media-file.js';
+import { createThumbnail } from './create-thumbnail.js';
+import { detectMimeType, JPEG_MIME_TYPE, PDF_MIME_TYPE } from './file-types.js';
 
 const PHOTO_ENCODING = { sidePixels: 2560, jpegOptions: { quality: 85 } };
 const DOCUMENT_ENCODING = {
@@ -17,7 +17,7 @@ const limitConcurrency = pLimit(2);
 
 /** Re-encoding applies the EXIF orientation and drops all metadata, including the location. */
 async function prepareImage(uploadedBytes, mimeType, { sidePixels, jpegOptions }) {
-  const image = fitWithin(openImage(uploadedBytes), sidePixels);
+  const image = downscaleImage(openImage(uploadedBytes), sidePixels);
   const encoder =
     mimeType === JPEG_MIME_TYPE ? image.jpeg(jpegOptions) : image.png({ adaptiveFiltering: true });
   const bytes = await encoder.toBuffer().catch((error) => {
@@ -29,10 +29,7 @@ async function prepareImage(uploadedBytes, mimeType, { sidePixels, jpegOptions }
   return { bytes, thumbnail: await createThumbnail(openImage(bytes)), pageCount: 1 };
 }
 
-/**
- * A PDF that cannot be rendered is kept: the user types its fields, and a reviewer
- * downloads it.
- */
+/** An unrenderable PDF is kept: the user types its fields, and a reviewer downloads it. */
 async function preparePdf(bytes) {
   const page = await renderPdfPage(bytes, { longSidePixels: PDF_THUMBNAIL_SIDE_PIXELS }).catch(
     () => null,

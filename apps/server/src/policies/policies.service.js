@@ -40,10 +40,7 @@ export class PoliciesService {
     }
   }
 
-  /**
-   * The order depends on today's date, so the owner's policy dates are sorted here,
-   * as in the app.
-   */
+  /** The order depends on today's date, so it comes from sortPolicies, which the app shares. */
   async listPolicies(ownerId, { limit, cursor }) {
     const policyDates = await this.database('policies')
       .where({ ownerId })

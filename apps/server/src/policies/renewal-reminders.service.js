@@ -12,10 +12,7 @@ const BATCH_SIZE = 500;
 // Hourly from 09:00 to 20:00 in Riyadh, so that no phone rings at night.
 const CRON_PATTERN = '0 6-17 * * *';
 
-/**
- * Selects the policies that have no such or later reminder, no later cover and no
- * open application.
- */
+/** Excludes policies with this or a later reminder, with later cover, or with an open application. */
 function queryUnremindedPolicies(transaction, reminderDays) {
   return transaction('policies').whereRaw(
     `not exists (select from notifications where "policyId" = policies.id and "reminderDays" <= ?)

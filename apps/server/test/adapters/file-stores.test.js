@@ -57,7 +57,7 @@ for (const [name, openStore, options] of [
     },
   );
 
-  test(`${name}: parallel writes stay apart`, options, async (testContext) => {
+  test(`${name}: parallel writes each store their own content`, options, async (testContext) => {
     const store = await openStore(testContext);
     const keys = Array.from({ length: 20 }, () => randomUUID());
     await Promise.all(keys.map((key) => store.putFile(key, Buffer.from(key))));

@@ -20,10 +20,7 @@ export async function startKillableCluster(environment) {
       instances[index] = await startInstance();
     },
 
-    /**
-     * Calls `sendRequest(client)` until an instance answers. `wasRetried` marks a
-     * later attempt.
-     */
+    /** Calls `sendRequest(client)` until an instance answers. `wasRetried` marks a retry. */
     async sendWithRetries(client, sendRequest) {
       for (let wasRetried = false; ; wasRetried = true) {
         const response = await sendRequest(client.switchServer(instances[pickIndex()])).catch(

@@ -61,8 +61,8 @@ function assertConfidence({ confidence }, expected) {
 }
 
 describe('the request', () => {
-  test('asks the configured model for a deterministic completion with logprobs', async (t) => {
-    const { path, body } = (await readDocument(t)).request;
+  test('asks the configured model for a deterministic completion with logprobs', async (testContext) => {
+    const { path, body } = (await readDocument(testContext)).request;
     assert.equal(path, '/v1/chat/completions');
     assert.deepEqual(
       [body.model, body.temperature, body.logprobs, body.top_logprobs],
@@ -71,8 +71,8 @@ describe('the request', () => {
   });
 
   for (const kind of DOCUMENT_KINDS) {
-    test(`names every ${kind} field in the schema and the prompt`, async (t) => {
-      const { body } = (await readDocument(t, { kind })).request;
+    test(`names every ${kind} field in the schema and the prompt`, async (testContext) => {
+      const { body } = (await readDocument(testContext, { kind })).request;
       for (const key of Object.keys(DOCUMENT_FIELDS[kind])) {
         assert.deepEqual(body.response_format.json_schema.schema.properties[key], {
           type: ['string', 'null'],
@@ -82,23 +82,23 @@ describe('the request', () => {
     });
   }
 
-  test('carries the API key as a bearer token', async (t) => {
-    const { request } = await readDocument(t, { apiKey: 'test-key' });
+  test('carries the API key as a bearer token', async (testContext) => {
+    const { request } = await readDocument(testContext, { apiKey: 'test-key' });
     assert.equal(request.headers.authorization, 'Bearer test-key');
   });
 
-  test('has no authorization header without an API key', async (t) => {
-    assert.equal((await readDocument(t)).request.headers.authorization, undefined);
+  test('has no authorization header without an API key', async (testContext) => {
+    assert.equal((await readDocument(testContext)).request.headers.authorization, undefined);
   });
 
-  test('holds a large photo scaled down', async (t) => {
-    const { request } = await readDocument(t, { bytes: await createPng(3200, 2000) });
+  test('holds a large photo scaled down', async (testContext) => {
+    const { request } = await readDocument(testContext, { bytes: await createPng(3200, 2000) });
     const { width, height } = await readSentImageMetadata(request);
     assert.deepEqual([width, height], [1600, 1000]);
   });
 
-  test('holds a PDF drawn as a JPEG', async (t) => {
-    const { request } = await readDocument(t, {
+  test('holds a PDF drawn as a JPEG', async (testContext) => {
+    const { request } = await readDocument(testContext, {
       bytes: await readFile(PDF_URL),
       mimeType: 'application/pdf',
     });
@@ -107,13 +107,13 @@ describe('the request', () => {
 });
 
 describe('values', () => {
-  test('a Hijri date in Arabic-Indic digits becomes an ISO date', async (t) => {
-    const { fields } = await readValues(t, { birthDate: '١٤٠٥/٠٧/٠٦ هـ' });
+  test('a Hijri date in Arabic-Indic digits becomes an ISO date', async (testContext) => {
+    const { fields } = await readValues(testContext, { birthDate: '١٤٠٥/٠٧/٠٦ هـ' });
     assert.equal(fields.birthDate.value, '1985-03-28');
   });
 
-  test('null, invalid and unknown values are dropped', async (t) => {
-    const { fields } = await readValues(t, {
+  test('null, invalid and unknown values are dropped', async (testContext) => {
+    const { fields } = await readValues(testContext, {
       fullName: null,
       birthDate: '2030-01-01',
       role: 'reviewer',
@@ -122,15 +122,15 @@ describe('values', () => {
     assert.deepEqual(Object.keys(fields), ['nationalId']);
   });
 
-  test('a JSON number becomes a string', async (t) => {
-    const { fields } = await readValues(t, { year: 2024 }, { kind: 'registration' });
+  test('a JSON number becomes a string', async (testContext) => {
+    const { fields } = await readValues(testContext, { year: 2024 }, { kind: 'registration' });
     assert.deepEqual(fields.year, { value: '2024', confidence: 1 });
   });
 });
 
 describe('confidence', () => {
-  test("is the joint probability of the value's own tokens", async (t) => {
-    const { fields } = await readTokens(t, [
+  test("is the joint probability of the value's own tokens", async (testContext) => {
+    const { fields } = await readTokens(testContext, [
       createToken('{"fullName":"لطيفة الزهراني", "nationalId": "', 0.1),
       createToken('16701', 0.9),
       createToken('93232', 0.8),
@@ -139,9 +139,9 @@ describe('confidence', () => {
     assertConfidence(fields.nationalId, 0.72);
   });
 
-  test('counts tokens that split an Arabic letter', async (t) => {
+  test('counts tokens that split an Arabic letter', async (testContext) => {
     const nameBytes = Buffer.from('لطيفة الزهراني');
-    const { fields } = await readTokens(t, [
+    const { fields } = await readTokens(testContext, [
       createToken('{"fullName":"'),
       createToken(nameBytes.subarray(0, 3), 0.9),
       createToken(nameBytes.subarray(3), 0.9),
@@ -150,27 +150,27 @@ describe('confidence', () => {
     assertConfidence(fields.fullName, 0.81);
   });
 
-  test("uses a token's text when its bytes are null", async (t) => {
+  test("uses a token's text when its bytes are null", async (testContext) => {
     const tokens = [
       createToken('{"nationalId":"'),
       createToken(NATIONAL_ID, 0.9),
       createToken('"}'),
     ];
     const { fields } = await readTokens(
-      t,
+      testContext,
       tokens.map((token) => ({ ...token, bytes: null })),
     );
     assertConfidence(fields.nationalId, 0.9);
   });
 
-  test('ignores tokens before and after the content', async (t) => {
+  test('ignores tokens before and after the content', async (testContext) => {
     const values = { nationalId: NATIONAL_ID };
     const content = [
       createToken('<think>an identity card</think>', 0.1),
       createToken(JSON.stringify(values), 0.9),
       createToken('<|end|>', 0.1),
     ];
-    const { fields } = await readValues(t, values, { logprobs: { content } });
+    const { fields } = await readValues(testContext, values, { logprobs: { content } });
     assertConfidence(fields.nationalId, 0.9);
   });
 
@@ -181,40 +181,49 @@ describe('confidence', () => {
     'for other text': { content: [createToken('{}')] },
   };
   for (const [description, logprobs] of Object.entries(UNUSABLE_LOGPROBS)) {
-    test(`is low when logprobs are ${description}`, async (t) => {
-      const { fields } = await readValues(t, { nationalId: NATIONAL_ID }, { logprobs });
+    test(`is low when logprobs are ${description}`, async (testContext) => {
+      const { fields } = await readValues(testContext, { nationalId: NATIONAL_ID }, { logprobs });
       assert.ok(isLowConfidence(fields.nationalId));
     });
   }
 
-  test('is low for a failed check digit, however sure the model is', async (t) => {
-    const { fields } = await readValues(t, { nationalId: '1670193233' });
+  test('is low for a failed check digit, however sure the model is', async (testContext) => {
+    const { fields } = await readValues(testContext, { nationalId: '1670193233' });
     assert.ok(isLowConfidence(fields.nationalId));
   });
 });
 
 describe('the detected kind', () => {
-  test('is the requested one when valid fields come without a kind', async (t) => {
-    assert.equal((await readValues(t, { nationalId: NATIONAL_ID })).detectedKind, 'identity');
+  test('is the requested one when valid fields come without a kind', async (testContext) => {
+    assert.equal(
+      (await readValues(testContext, { nationalId: NATIONAL_ID })).detectedKind,
+      'identity',
+    );
   });
 
-  test('is kept for an illegible document', async (t) => {
-    const result = await readValues(t, { documentKind: 'identity', nationalId: null });
+  test('is kept for an illegible document', async (testContext) => {
+    const result = await readValues(testContext, { documentKind: 'identity', nationalId: null });
     assert.deepEqual(result, { fields: {}, detectedKind: 'identity' });
   });
 
-  test('names another document, whose values are withheld', async (t) => {
-    const result = await readValues(t, { documentKind: 'license', nationalId: NATIONAL_ID });
+  test('names another document, whose values are withheld', async (testContext) => {
+    const result = await readValues(testContext, {
+      documentKind: 'license',
+      nationalId: NATIONAL_ID,
+    });
     assert.deepEqual(result, { fields: {}, detectedKind: 'license' });
   });
 
-  test('is null for a picture that is no document, even with invented values', async (t) => {
-    const result = await readValues(t, { documentKind: 'other', nationalId: NATIONAL_ID });
+  test('is null for a picture that is no document, even with invented values', async (testContext) => {
+    const result = await readValues(testContext, {
+      documentKind: 'other',
+      nationalId: NATIONAL_ID,
+    });
     assert.deepEqual(result, { fields: {}, detectedKind: null });
   });
 
-  test('is null with neither a kind nor a valid field', async (t) => {
-    assert.equal((await readValues(t, { nationalId: 'unknown' })).detectedKind, null);
+  test('is null with neither a kind nor a valid field', async (testContext) => {
+    assert.equal((await readValues(testContext, { nationalId: 'unknown' })).detectedKind, null);
   });
 });
 
@@ -230,50 +239,51 @@ describe('failures', () => {
     'nested content': [createCompletion('{"fullName":{"first":"x"}}'), /not a flat JSON object/],
   };
   for (const [description, [body, expectedError]] of Object.entries(UNUSABLE_BODIES)) {
-    test(`${description} rejects`, (t) => assert.rejects(readDocument(t, { body }), expectedError));
+    test(`${description} rejects`, (testContext) =>
+      assert.rejects(readDocument(testContext, { body }), expectedError));
   }
 
-  test('an HTTP error rejects with its status', async (t) => {
+  test('an HTTP error rejects with its status', async (testContext) => {
     const sendResponse = (response) => response.writeHead(503).end('{"error":{"message":"busy"}}');
-    await assert.rejects(readDocument(t, { sendResponse }), /HTTP 503/);
+    await assert.rejects(readDocument(testContext, { sendResponse }), /HTTP 503/);
   });
 
-  test('an error never quotes the reply', async (t) => {
+  test('an error never quotes the reply', async (testContext) => {
     const body = createCompletion(`ID ${NATIONAL_ID}`);
     await assert.rejects(
-      readDocument(t, { body }),
+      readDocument(testContext, { body }),
       (error) => !inspect(error).includes(NATIONAL_ID),
     );
   });
 
-  test('a dropped connection rejects', async (t) => {
+  test('a dropped connection rejects', async (testContext) => {
     await assert.rejects(
-      readDocument(t, { sendResponse: (response) => response.destroy() }),
+      readDocument(testContext, { sendResponse: (response) => response.destroy() }),
       /fetch failed/,
     );
   });
 
-  test('a redirect is not followed', async (t) => {
-    const otherServer = await startModelServer(t, (response) =>
+  test('a redirect is not followed', async (testContext) => {
+    const otherServer = await startModelServer(testContext, (response) =>
       response.end(createCompletion('{}')),
     );
     const sendResponse = (response) => response.writeHead(307, { location: otherServer.url }).end();
-    await assert.rejects(readDocument(t, { sendResponse }));
+    await assert.rejects(readDocument(testContext, { sendResponse }));
     assert.equal(otherServer.requests.length, 0);
   });
 
-  test('an abort ends a request that the server never answers', async (t) => {
+  test('an abort ends a request that the server never answers', async (testContext) => {
     const controller = new AbortController();
-    const reading = readDocument(t, {
+    const reading = readDocument(testContext, {
       signal: controller.signal,
       sendResponse: () => controller.abort(),
     });
     await assert.rejects(reading, { name: 'AbortError' });
   });
 
-  test('a corrupt PDF rejects', async (t) => {
+  test('a corrupt PDF rejects', async (testContext) => {
     await assert.rejects(
-      readDocument(t, { bytes: Buffer.from('%PDF-1.7'), mimeType: 'application/pdf' }),
+      readDocument(testContext, { bytes: Buffer.from('%PDF-1.7'), mimeType: 'application/pdf' }),
       /PDF/,
     );
   });

@@ -1,4 +1,4 @@
-import { openImage } from '../../common/imaging/open-image.js';
+import { downscaleImage, openImage } from '../../common/imaging/open-image.js';
 import { renderPdfPage } from '../../common/imaging/pdf-renderer.js';
 import { parseExtractionReply } from './extraction-reply.js';
 import { createExtractionRequest } from './extraction-request.js';
@@ -15,10 +15,7 @@ async function openDocument({ bytes, mimeType, signal }) {
 
 async function convertToJpeg(document) {
   const image = await openDocument(document);
-  return image
-    .resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: 90 })
-    .toBuffer();
+  return downscaleImage(image, MAX_SIDE_PIXELS).jpeg({ quality: 90 }).toBuffer();
 }
 
 /**
@@ -40,8 +37,9 @@ export function createVisionModelReader({ url, model, apiKey }) {
       signal,
     });
     const body = await response.text();
-    if (response.status !== 200)
+    if (response.status !== 200) {
       throw new Error(`The vision model returned HTTP ${response.status}`);
+    }
     return parseExtractionReply(body, { kind, today });
   }
 

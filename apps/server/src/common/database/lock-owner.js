@@ -1,13 +1,13 @@
 import { requireFound } from '../http/api-error.js';
 
 /**
- * Runs `work(transaction, owner)` with the owner's row locked. Every change to a user's records
+ * Runs `callback(transaction, owner)` with the owner's row locked. Every change to a user's records
  * starts here, so those changes are serialised and cannot deadlock or outlive the account.
  */
-export function runWithOwnerLock(database, ownerId, work) {
+export function runWithOwnerLock(database, ownerId, callback) {
   return database.transaction(async (transaction) => {
     // FOR UPDATE would also block foreign keys, such as a reviewer's id on another's application.
     const owner = await transaction('users').where({ id: ownerId }).forNoKeyUpdate().first();
-    return work(transaction, requireFound(owner));
+    return callback(transaction, requireFound(owner));
   });
 }

@@ -12,7 +12,7 @@ async function isKeyInUse(database, keyId) {
 }
 
 /**
- * Records the primary key, and forgets a recorded key that `keyring` lacks unless a value needs
+ * Records the primary key, and deletes a recorded key that `keyring` lacks unless a value needs
  * it. With a wrong key, address lookups would miss and every user would get an empty account.
  */
 export async function registerKeys(database, keyring) {

@@ -1,9 +1,6 @@
 import { LogController } from 'fastify';
 
-/**
- * Writes one line per request, and replaces Fastify's lines that quote a URL or an
- * error message.
- */
+/** Logs one line per request, instead of Fastify's lines that quote URLs and error messages. */
 export class RequestLog extends LogController {
   constructor() {
     super({ disableRequestLogging: true, requestIdLogLabel: 'requestId' });

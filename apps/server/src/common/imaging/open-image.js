@@ -13,3 +13,7 @@ export function openImage(bytes) {
     .flatten({ background: 'white' })
     .toColourspace('srgb');
 }
+
+export function downscaleImage(image, maxSidePixels) {
+  return image.resize(maxSidePixels, maxSidePixels, { fit: 'inside', withoutEnlargement: true });
+}

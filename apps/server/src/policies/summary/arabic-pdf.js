@@ -46,7 +46,7 @@ export class ArabicPdf extends PDFDocument {
       let x = right;
       for (const run of splitIntoVisualRuns(line.text, direction).reverse()) {
         x -= this.#measureText(run, style);
-        this.#applyStyle(style).fillColor(style.colour ?? COLOURS.ink);
+        this.#applyStyle(style).fillColor(style.colour ?? COLOURS.text);
         this.text(run, x, top + lineIndex * style.size * LINE_HEIGHT_RATIO, { ...RUN_OPTIONS });
       }
     });

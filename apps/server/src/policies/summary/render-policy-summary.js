@@ -19,7 +19,7 @@ const STYLES = {
   heading: { font: 'bold', size: 13 },
   value: { font: 'bold', size: 10.5 },
   body: { size: 10.5 },
-  caption: { size: 8.5, colour: COLOURS.muted },
+  caption: { size: 8.5, colour: COLOURS.secondaryText },
 };
 
 /** Draws the summary from top to bottom. A cell is a list of `[text, style]` pairs, stacked. */
@@ -138,7 +138,7 @@ class SummaryLayout {
       right -= columnWidths[index];
     });
     this.#top += height;
-    this.#drawRule(COLOURS.line);
+    this.#drawRule(COLOURS.border);
   }
 
   #drawRule(colour) {

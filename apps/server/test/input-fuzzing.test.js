@@ -8,7 +8,7 @@ import { populateAccount, prepareApplication, submitApplication } from './suppor
 import { generateEmail } from './support/test-environment.js';
 import { setUpServer } from './support/test-server.js';
 
-const ODD_VALUES = [
+const FUZZ_VALUES = [
   ...[
     undefined,
     null,
@@ -78,21 +78,18 @@ function encodeForUrl(value) {
   );
 }
 
-/** Yields copies of `value` in which the whole, or one nested member, is `oddValue`. */
-function* replaceEachMember(value, oddValue) {
-  yield oddValue;
+/** Yields copies of `value` in which the whole, or one nested member, is `fuzzValue`. */
+function* replaceEachMember(value, fuzzValue) {
+  yield fuzzValue;
   if (typeof value !== 'object' || value === null) return;
   for (const [key, member] of Object.entries(value)) {
-    for (const replacement of replaceEachMember(member, oddValue)) {
+    for (const replacement of replaceEachMember(member, fuzzValue)) {
       yield Object.assign(structuredClone(value), { [key]: replacement });
     }
   }
 }
 
-/**
- * Returns a client, path and body that the route accepts, so that an odd value is
- * the only fault.
- */
+/** Returns a valid client, path and body, so that the fuzz value is the only fault. */
 async function prepareValidRequest({ name, pattern, accessRule }) {
   const vehicleBody = buildVehicle({ registrationMediaId: null, registrationExpiryDate: null });
   const bodies = {
@@ -126,7 +123,7 @@ async function prepareValidRequest({ name, pattern, accessRule }) {
   return { client, path, body: bodies[name] };
 }
 
-/** Undoes a request that succeeded, so that the next odd value is not stopped by a conflict. */
+/** Undoes a request that succeeded, so that the next fuzz value is not stopped by a conflict. */
 async function undoRequest(routeName, { id }) {
   const { database } = server.environment;
   if (routeName === 'POST /support') await database('rate_limits').delete();
@@ -141,13 +138,13 @@ async function undoRequest(routeName, { id }) {
   }
 }
 
-/** Yields `[path, body, headers]` with an odd value in each position of a valid request. */
-function* generateOddRequests({ method, pattern }, { path, body, queryNames }) {
-  for (const oddValue of ODD_VALUES) {
-    const urlValue = encodeForUrl(oddValue);
+/** Yields `[path, body, headers]` with a fuzz value in each position of a valid request. */
+function* generateFuzzedRequests({ method, pattern }, { path, body, queryNames }) {
+  for (const fuzzValue of FUZZ_VALUES) {
+    const urlValue = encodeForUrl(fuzzValue);
     yield [pattern.replace(/:id|\*/, urlValue), body, { 'Idempotency-Key': urlValue }];
     for (const name of queryNames) yield [`${path}?${name}=${urlValue}`];
-    if (body) for (const oddBody of replaceEachMember(body, oddValue)) yield [path, oddBody];
+    if (body) for (const fuzzedBody of replaceEachMember(body, fuzzValue)) yield [path, fuzzedBody];
   }
   for (const name of queryNames) yield [`${path}?${name}=1&${name}=2`];
   if (method === 'GET') return;
@@ -166,7 +163,7 @@ function assertHandled({ status, body }, request) {
 }
 
 for (const route of listRoutes(server.app)) {
-  test(`${route.name} answers odd values without a server error`, async () => {
+  test(`${route.name} answers fuzzed input without a server error`, async () => {
     const { client, path, body } = await prepareValidRequest(route);
     const operation =
       openApiDocument.paths[route.pattern.replace(':id', '{id}')]?.[route.method.toLowerCase()];
@@ -185,17 +182,17 @@ for (const route of listRoutes(server.app)) {
       if (response.status < 300) await undoRequest(route.name, response.body);
     }
 
-    const requests = generateOddRequests(route, { path, body, queryNames });
+    const requests = generateFuzzedRequests(route, { path, body, queryNames });
     await runInParallel(4, async () => {
       for (const request of requests) await sendAndCheck(...request);
     });
   });
 }
 
-test('POST /media answers odd multipart fields without a server error', async () => {
+test('POST /media answers fuzzed multipart fields without a server error', async () => {
   const client = await server.createUser();
-  for (const oddValue of ODD_VALUES) {
-    const text = typeof oddValue === 'string' ? oddValue : JSON.stringify(oddValue);
+  for (const fuzzValue of FUZZ_VALUES) {
+    const text = typeof fuzzValue === 'string' ? fuzzValue : JSON.stringify(fuzzValue);
     for (const name of ['kind', 'vehicleId', 'fileName', 'file', text]) {
       assertHandled(await client.uploadFile({ kind: 'license', bytes: JPEG_BYTES, [name]: text }), [
         name,
