@@ -1,7 +1,7 @@
 import pino from 'pino';
 
 /** Omits `message` and `detail`: PostgreSQL, JSON and SMTP errors quote user data there. */
-export function describeError(error) {
+function describeError(error) {
   const stackLines = String(error?.stack).split('\n');
   return {
     name: error?.name,

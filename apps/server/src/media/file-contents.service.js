@@ -6,7 +6,7 @@ import { ApiError } from '../common/http/api-error.js';
 import { DATABASE, FILE_STORE, KEYRING } from '../common/injection-tokens.js';
 import { JobsService } from '../common/jobs.service.js';
 
-export const PURGE_TASK = 'purge_files';
+const PURGE_TASK = 'purge_files';
 const PURGE_BATCH_SIZE = 50;
 
 function throwStoreUnavailable(cause) {

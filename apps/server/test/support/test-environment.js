@@ -14,7 +14,6 @@ import { startSmtpInbox } from '../../dev/smtp-inbox.js';
 import { systemClock } from '../../src/adapters/system-clock.js';
 import { SessionsService } from '../../src/auth/sessions.service.js';
 import { createDatabase } from '../../src/common/database/connection.js';
-import { openSetupConnection } from '../../src/common/database/prepare-database.js';
 import { Keyring } from '../../src/common/encryption/keyring.js';
 import { createLogger } from '../../src/common/logger.js';
 import { createInsurer } from '../../src/insurers/insurer-records.js';
@@ -32,13 +31,6 @@ export function generateEmail() {
   return `${randomUUID()}@example.com`;
 }
 
-// No test crashes PostgreSQL, so a commit need not wait for the disk.
-async function disableSynchronousCommit(databaseUrl, databaseName) {
-  const client = await openSetupConnection(databaseUrl);
-  await client.query(`alter database ${databaseName} set synchronous_commit = off`);
-  await client.end();
-}
-
 /** What the instances of one deployment share: a new database, a storage directory and an inbox. */
 export class TestEnvironment {
   #cleanups = [];
@@ -50,7 +42,6 @@ export class TestEnvironment {
       databaseName,
     );
     await createDatabaseIfMissing(databaseUrl);
-    await disableSynchronousCommit(databaseUrl, databaseName);
     const directory = await mkdtemp(path.join(tmpdir(), 'mizalla-test-'));
     return new TestEnvironment({
       databaseUrl,
@@ -128,6 +119,7 @@ export class TestEnvironment {
   /** Waits for an idle queue. Failed jobs are retried at once instead of after their back-off. */
   async drainJobs() {
     await waitUntil(async () => {
+      // The notification wakes the workers before their next poll.
       await this.database.raw(`
         select graphile_worker.reschedule_jobs(
           array(select id from graphile_worker.jobs where run_at > now()), run_at => now());
