@@ -1,5 +1,5 @@
 import { ApiUser } from '../support/api-user.js';
-import { expect, test } from '../support/fixtures.js';
+import { expect, test, USES_READER } from '../support/fixtures.js';
 
 const READING_TIMEOUT = { timeout: 45_000 };
 
@@ -18,31 +18,31 @@ for (const [specimenNumber, description] of [
   ['06', 'photos'],
   ['05', 'PDFs'],
 ]) {
-  test(`${description} go through the wizard to a decision with no field typed`, async ({
-    app,
-    desk,
-    server,
-  }) => {
-    const applicant = await openWizardAs(app, server, specimenNumber);
-    await app.uploadAndReadDocuments({ specimenNumber });
-    await app.advanceToSendStep();
-    const reference = await app.submitDraft();
-    await app.pressButton('تابع الطلب');
+  test(
+    `${description} go through the wizard to a decision with no field typed`,
+    USES_READER,
+    async ({ app, desk, server }) => {
+      const applicant = await openWizardAs(app, server, specimenNumber);
+      await app.uploadAndReadDocuments({ specimenNumber });
+      await app.advanceToSendStep();
+      const reference = await app.submitDraft();
+      await app.pressButton('تابع الطلب');
 
-    await desk.openCase(reference);
-    await expect(desk.getByRole('img', 'رخصة القيادة')).not.toHaveJSProperty('naturalWidth', 0);
-    await desk.fillAcceptance();
-    await desk.confirmAcceptance();
+      await desk.openCase(reference);
+      await expect(desk.getByRole('img', 'رخصة القيادة')).not.toHaveJSProperty('naturalWidth', 0);
+      await desk.fillAcceptance();
+      await desk.confirmAcceptance();
 
-    await expect(app.getText('قبلنا طلبك')).toBeVisible();
-    const [{ applicantData }] = (await applicant.sendRequest('GET', '/applications')).items;
-    expect(applicantData.license.expiryDate).toBe(
-      applicant.getSpecimen('license').fields.expiryDate,
-    );
-  });
+      await expect(app.getText('قبلنا طلبك')).toBeVisible();
+      const [{ applicantData }] = (await applicant.sendRequest('GET', '/applications')).items;
+      expect(applicantData.license.expiryDate).toBe(
+        applicant.getSpecimen('license').fields.expiryDate,
+      );
+    },
+  );
 }
 
-test('a document of the wrong kind is named', async ({ app, server }) => {
+test('a document of the wrong kind is named', USES_READER, async ({ app, server }) => {
   await openWizardAs(app, server, '01');
   await app.grantReadingConsent();
   await app.uploadDocument('identity', 'license-01');
@@ -52,12 +52,16 @@ test('a document of the wrong kind is named', async ({ app, server }) => {
   );
 });
 
-test('a picture that is no document offers the camera and typing', async ({ app, server }) => {
-  await openWizardAs(app, server, '01');
-  await app.grantReadingConsent();
-  await app.uploadDocument('license', 'other-car');
+test(
+  'a picture that is no document offers the camera and typing',
+  USES_READER,
+  async ({ app, server }) => {
+    await openWizardAs(app, server, '01');
+    await app.grantReadingConsent();
+    await app.uploadDocument('license', 'other-car');
 
-  await expect(app.getDocumentCard('license')).toContainText('لم نجد مستندًا', READING_TIMEOUT);
-  await expect(app.getButton('الكاميرا، رخصة القيادة')).toBeEnabled();
-  await expect(app.getField('تاريخ الانتهاء')).toHaveValue('');
-});
+    await expect(app.getDocumentCard('license')).toContainText('لم نجد مستندًا', READING_TIMEOUT);
+    await expect(app.getButton('الكاميرا، رخصة القيادة')).toBeEnabled();
+    await expect(app.getField('تاريخ الانتهاء')).toHaveValue('');
+  },
+);

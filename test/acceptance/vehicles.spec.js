@@ -1,5 +1,5 @@
 import { createVin } from '../support/api-user.js';
-import { expect, FAILED_REQUEST_LOG, test } from '../support/fixtures.js';
+import { expect, FAILED_REQUEST_LOG, test, USES_READER } from '../support/fixtures.js';
 import { getSpecimen } from '../support/specimens.js';
 
 async function openEditForm(app, applicant) {
@@ -40,24 +40,27 @@ test.describe('from a registration photo', () => {
     await app.pressButton('إضافة مركبة');
   });
 
-  test('check 4: the built-in reader prefills the form and highlights low-confidence fields', async ({
-    app,
-    page,
-    server,
-  }) => {
-    await server.setReaderMode('built-in');
-    const extractionResponse = page.waitForResponse('**/extract', { timeout: 45_000 });
-    await app.uploadAndReadDocuments({ kinds: ['registration'] });
+  test(
+    'check 4: the built-in reader prefills the form and highlights low-confidence fields',
+    USES_READER,
+    async ({ app, page, server }) => {
+      await server.setReaderMode('built-in');
+      const extractionResponse = page.waitForResponse('**/extract', { timeout: 45_000 });
+      await app.uploadAndReadDocuments({ kinds: ['registration'] });
 
-    await expect(app.getButton('الماركة: تويوتا')).toBeVisible();
-    await expect(app.getButton('الطراز: كامري')).toBeVisible();
-    await expect(app.getField('سنة الصنع')).toHaveValue('٢٠٢٤');
-    await expect(app.getField('رقم الهيكل')).toHaveValue(getSpecimen('registration-01').fields.vin);
-    const { ownerName, ownerId, ...formFields } = (await (await extractionResponse).json()).fields;
-    await expect(app.getButton(/^صحيح،/)).toHaveCount(
-      Object.values(formFields).filter(({ confidence }) => confidence < 0.7).length,
-    );
-  });
+      await expect(app.getButton('الماركة: تويوتا')).toBeVisible();
+      await expect(app.getButton('الطراز: كامري')).toBeVisible();
+      await expect(app.getField('سنة الصنع')).toHaveValue('٢٠٢٤');
+      await expect(app.getField('رقم الهيكل')).toHaveValue(
+        getSpecimen('registration-01').fields.vin,
+      );
+      const { ownerName, ownerId, ...formFields } = (await (await extractionResponse).json())
+        .fields;
+      await expect(app.getButton(/^صحيح،/)).toHaveCount(
+        Object.values(formFields).filter(({ confidence }) => confidence < 0.7).length,
+      );
+    },
+  );
 
   test('check 4: a low-confidence field stays highlighted until it is confirmed', async ({
     app,

@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import { startSmtpInbox } from '../../apps/server/dev/smtp-inbox.js';
 import { ApiUser, createEmail } from '../support/api-user.js';
 import { AppPage } from '../support/app-page.js';
-import { expect, test } from '../support/fixtures.js';
+import { expect, test, USES_READER } from '../support/fixtures.js';
 import {
   createSandbox,
   fetchStatus,
@@ -89,37 +89,38 @@ test.describe('the production build', () => {
     await sandbox.removeSandbox();
   });
 
-  test('runs the journey from sign-in to a policy with no stand-in', async ({
-    page,
-    consoleErrors,
-  }) => {
-    const server = { url: sandbox.url, findMessages: inbox.findMessages };
-    const reviewerEmail = createEmail();
-    await runAdminCommand('grant-reviewer', reviewerEmail);
-    await runAdminCommand(
-      'add-insurer',
-      '--name',
-      'شركة الاختبار',
-      '--phone',
-      '8001234567',
-      '--email',
-      'care@insurer.example',
-    );
+  test(
+    'runs the journey from sign-in to a policy with no stand-in',
+    USES_READER,
+    async ({ page, consoleErrors }) => {
+      const server = { url: sandbox.url, findMessages: inbox.findMessages };
+      const reviewerEmail = createEmail();
+      await runAdminCommand('grant-reviewer', reviewerEmail);
+      await runAdminCommand(
+        'add-insurer',
+        '--name',
+        'شركة الاختبار',
+        '--phone',
+        '8001234567',
+        '--email',
+        'care@insurer.example',
+      );
 
-    const applicant = await ApiUser.register(server);
-    const application = await applicant.submitApplication();
-    await applicant.sendRequest('PUT', '/me/reading-consent', { granted: true });
-    const extraction = await applicant.sendRequest(
-      'POST',
-      `/media/${application.documents.registration.id}/extract`,
-    );
-    expect(extraction.fields.vin.value).toBe(application.vehicle.vin);
-    await (await ApiUser.signIn(server, reviewerEmail)).acceptApplication(application);
+      const applicant = await ApiUser.register(server);
+      const application = await applicant.submitApplication();
+      await applicant.sendRequest('PUT', '/me/reading-consent', { granted: true });
+      const extraction = await applicant.sendRequest(
+        'POST',
+        `/media/${application.documents.registration.id}/extract`,
+      );
+      expect(extraction.fields.vin.value).toBe(application.vehicle.vin);
+      await (await ApiUser.signIn(server, reviewerEmail)).acceptApplication(application);
 
-    consoleErrors.watchPage(page);
-    const app = new AppPage(page, server);
-    await app.signIn(applicant.email);
-    await app.openTab('وثائقي');
-    await expect(app.getButton(/شركة الاختبار تأمين ضد الغير سارية/)).toBeVisible();
-  });
+      consoleErrors.watchPage(page);
+      const app = new AppPage(page, server);
+      await app.signIn(applicant.email);
+      await app.openTab('وثائقي');
+      await expect(app.getButton(/شركة الاختبار تأمين ضد الغير سارية/)).toBeVisible();
+    },
+  );
 });

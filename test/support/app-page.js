@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { createPolicyNumber, readSignInCode } from './api-user.js';
 import { getSpecimen } from './specimens.js';
 
-export const DOCUMENT_NAMES = {
+const DOCUMENT_NAMES = {
   license: 'رخصة القيادة',
   registration: 'استمارة المركبة',
   identity: 'الهوية أو الإقامة',

@@ -7,6 +7,9 @@ import { startDevServer } from './dev-server.js';
 /** What Chromium itself logs for a refused or failed request. */
 export const FAILED_REQUEST_LOG = /Failed to load resource|WebSocket connection/;
 
+/** For tests of the built-in reader. They run alone, so that other tests cannot starve it of CPU. */
+export const USES_READER = { tag: '@reader' };
+
 export { expect };
 
 export const test = baseTest.extend({

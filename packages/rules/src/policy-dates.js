@@ -1,9 +1,9 @@
 import { addDays, countDaysBetween } from './dates.js';
 
-export const MAX_START_OFFSET_DAYS = 90;
+const MAX_START_OFFSET_DAYS = 90;
 export const EXPIRY_WARNING_DAYS = 30;
 export const RENEWAL_REMINDER_DAYS = [1, 7, 30];
-export const POLICY_STATES = ['active', 'upcoming', 'expired'];
+const POLICY_STATES = ['active', 'upcoming', 'expired'];
 
 export function getStartDateRange(today) {
   return { minDate: today, maxDate: addDays(today, MAX_START_OFFSET_DAYS) };

@@ -82,7 +82,7 @@ export const mediaUploadSchema = z
   });
 
 /** Confirmed fields are stored as strings, and blank optional ones are omitted. */
-export function createDocumentFieldsSchema(kind, { today }) {
+function createDocumentFieldsSchema(kind, { today }) {
   const fieldSchemas = Object.entries(DOCUMENT_FIELDS[kind]).map(([key, field]) => {
     const createSchema = field.isRequired ? createFieldSchema : createOptionalFieldSchema;
     return [key, createSchema(field.parseInput, { today })];
@@ -108,7 +108,7 @@ export function createApplicationSchema({ today }) {
   });
 }
 
-export const coverageRowSchema = z.object({
+const coverageRowSchema = z.object({
   item: createFieldSchema(parseTitle),
   limitSar: createOptionalFieldSchema(parseCoverageLimit).default(null),
 });

@@ -5,7 +5,7 @@ const PERSIAN_DIGITS = '۰۱۲۳۴۵۶۷۸۹';
 const INVISIBLE_CHARACTERS = /(?![\t\n\r])[\p{Cc}\p{Cf}\p{Cs}\p{Variation_Selector}]/gu;
 const LINEAGE_WORDS = new Set(['بن', 'بنت', 'ابن', 'bin', 'bint', 'ibn']);
 
-export function convertToLatinDigits(text) {
+function convertToLatinDigits(text) {
   return text
     .replace(/[٠-٩]/g, (digit) => ARABIC_INDIC_DIGITS.indexOf(digit))
     .replace(/[۰-۹]/g, (digit) => PERSIAN_DIGITS.indexOf(digit));

@@ -19,7 +19,7 @@ export function computeVinCheckDigit(vin) {
   return '0123456789X'[checksum % 11];
 }
 
-export function hasValidVinCheckDigit(vin) {
+function hasValidVinCheckDigit(vin) {
   return vin[VIN_CHECK_DIGIT_INDEX] === computeVinCheckDigit(vin);
 }
 

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getText } from '../../content';
 import { RADII } from '../../design-system/tokens';
+import { listComparisonRows } from '../../utils/comparisonRows';
 import { formatVehicleTitle } from '../../utils/labels';
 import { formatDay } from '../../utils/timestamps';
 import StatusTag from '../applications/StatusTag';
@@ -16,7 +17,7 @@ import Tag from '../base/Tag/Tag';
 import DocumentPages from '../documents/DocumentPages';
 import PillGroup from '../forms/PillGroup';
 import ScrollBody from '../layout/ScrollBody';
-import ComparisonTable, { listComparisonRows } from './ComparisonTable';
+import ComparisonTable from './ComparisonTable';
 
 const CaseHeading = ({
   application: { applicant, status, reference, type, vehicle, submittedAt },

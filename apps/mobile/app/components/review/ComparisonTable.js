@@ -1,8 +1,7 @@
-import { DOCUMENT_FIELDS, isLowConfidence } from '@mizalla/rules/document-fields';
+import { isLowConfidence } from '@mizalla/rules/document-fields';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { getText } from '../../content';
 import { COLORS, SPACING, TONES } from '../../design-system/tokens';
-import { formatFieldValue } from '../../utils/fieldValues';
 import { getTextDirection } from '../../utils/labels';
 import { splitChangedPart } from '../../utils/textDiff';
 import AppText from '../base/AppText/AppText';
@@ -12,24 +11,6 @@ import IconLine from '../cards/IconLine';
 import ListCard from '../cards/ListCard';
 
 const MIN_TABLE_WIDTH = 480;
-
-export function listComparisonRows(application, kind) {
-  const extractedFields = application.review?.extractions[kind]?.fields ?? {};
-  return Object.keys(DOCUMENT_FIELDS[kind])
-    .map((key) => {
-      const extracted = formatFieldValue(key, extractedFields[key]?.value);
-      const confirmed = formatFieldValue(key, application.applicantData[kind][key]);
-      return {
-        key,
-        extracted,
-        confirmed,
-        confidence: extractedFields[key]?.confidence,
-        isCorrected: extracted !== '' && extracted !== confirmed,
-      };
-    })
-    .filter(({ extracted, confirmed }) => extracted || confirmed)
-    .sort((first, second) => Number(second.isCorrected) - Number(first.isCorrected));
-}
 
 const ComparedValue = ({ text, otherText, isCorrected, ...textProps }) => {
   const { prefix, changed, suffix } = splitChangedPart(text, isCorrected ? otherText : text);

@@ -15,9 +15,10 @@ const VehicleListing = ({ vehicle, today, onPress }) => {
   return (
     <Touchable onPress={onPress} style={styles.listing}>
       <VehiclePicture size="card" colour={vehicle.colour} photoId={vehicle.coverPhotoId} />
-      <Row>
+      <Row isWrapping>
         <TitleBlock
           variant="section"
+          minWidth={120}
           title={formatVehicleName(vehicle)}
           caption={formatYearAndColour(vehicle)}
         />

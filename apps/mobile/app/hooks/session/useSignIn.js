@@ -1,33 +1,15 @@
 import { SIGN_IN_CODE_LENGTH } from '@mizalla/rules/constants';
 import { parseEmail, parseSignInCode } from '@mizalla/rules/sign-in-fields';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { getErrorText } from '../../content';
 import { requestSignInCode } from '../../services/accountService';
 import { signIn } from '../../store/sessionThunks';
+import { useCountdown } from '../useCountdown';
 import { useServices } from '../useServices';
 import { useSession } from '../useStoreValues';
 
 const RESEND_INTERVAL_SECONDS = 60;
-
-// Counts down to a deadline, because timers pause while the user is in the mail app.
-function useCountdown() {
-  const { clock } = useServices();
-  const [{ deadline, now }, setTimes] = useState({ deadline: 0, now: 0 });
-
-  useEffect(() => {
-    if (now >= deadline) return undefined;
-    const timer = setTimeout(() => setTimes({ deadline, now: clock.now() }), 1000);
-    return () => clearTimeout(timer);
-  }, [clock, deadline, now]);
-
-  function startCountdown(seconds) {
-    const startTime = clock.now();
-    setTimes({ deadline: startTime + seconds * 1000, now: startTime });
-  }
-
-  return { secondsLeft: Math.max(0, Math.ceil((deadline - now) / 1000)), startCountdown };
-}
 
 export function useSignIn() {
   const dispatch = useDispatch();

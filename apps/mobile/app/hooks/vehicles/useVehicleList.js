@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { api } from '../../store/api';
 import { searchVehicles } from '../../utils/vehicleSearch';
-import { findListItem, useListState } from '../useListState';
+import { useListState } from '../useListState';
 
 const MIN_SEARCHABLE_COUNT = 6;
 
@@ -19,15 +19,4 @@ export function useVehicleList() {
     hasVehicles: query.data?.length > 0,
     search: isSearchable ? { value: searchText, onChange: setSearchText } : null,
   };
-}
-
-export function useVehicle(vehicleId) {
-  const { item: vehicle, ...loadState } = findListItem(api.useGetVehiclesQuery(), vehicleId);
-  return { vehicle, ...loadState };
-}
-
-/** Returns a lookup of a vehicle's cover photo, which the copies in applications and policies lack. */
-export function useCoverPhotoLookup() {
-  const { data: vehicles } = api.useGetVehiclesQuery();
-  return (vehicleId) => vehicles?.find(({ id }) => id === vehicleId)?.coverPhotoId;
 }

@@ -9,7 +9,7 @@ import { setDocumentField, setDraftVehicle, updateDraft } from '../../store/draf
 import { discardUploads } from '../../store/uploadThunks';
 import { describeDraftDocument } from '../../utils/draftDocuments';
 import { useToday, useUser } from '../useStoreValues';
-import { useVehicle } from '../vehicles/useVehicleList';
+import { useVehicle } from '../vehicles/useVehicle';
 
 /** Returns the day after the vehicle's cover ends, if that day may be requested. */
 function suggestStartDate(vehicle, today) {

@@ -6,7 +6,6 @@ import Row from '../../components/base/Row/Row';
 import TitleBlock from '../../components/base/TitleBlock/TitleBlock';
 import IconLine from '../../components/cards/IconLine';
 import ListCard from '../../components/cards/ListCard';
-import MenuRow from '../../components/cards/MenuRow';
 import Banner from '../../components/feedback/Banner';
 import Dialog from '../../components/feedback/Dialog';
 import Footer from '../../components/layout/Footer';
@@ -18,14 +17,13 @@ import { getText } from '../../content';
 import { COLORS } from '../../design-system/tokens';
 import { useAccountActions } from '../../hooks/account/useAccountActions';
 import { usePolicyList } from '../../hooks/policies/usePolicies';
-import { useFileExport } from '../../hooks/useFileExport';
 import { useIsOffline, useToday } from '../../hooks/useStoreValues';
+import DataExportRow from './DataExportRow';
 
 const AccountDeletionScreen = ({ navigation }) => {
   const today = useToday();
   const isOffline = useIsOffline();
   const { deletionConfirmation } = useAccountActions();
-  const { isExporting, exportUserData } = useFileExport();
   const hasCurrentPolicy = usePolicyList().items?.some(
     (policy) => getPolicyState(policy, today) !== 'expired',
   );
@@ -68,13 +66,7 @@ const AccountDeletionScreen = ({ navigation }) => {
         </Section>
         <Section title={getText('account.beforeDeleting')}>
           <ListCard>
-            <MenuRow
-              icon="download"
-              title={getText('privacy.download')}
-              caption={getText('privacy.downloadCaption')}
-              isBusy={isExporting}
-              onPress={exportUserData}
-            />
+            <DataExportRow />
           </ListCard>
         </Section>
       </ScrollBody>

@@ -15,10 +15,10 @@ import StackHeader from '../../components/layout/StackHeader';
 import { getErrorText, getText } from '../../content';
 import { useAccountActions } from '../../hooks/account/useAccountActions';
 import { useReadingConsent, useSharingConsents } from '../../hooks/account/useConsents';
-import { useFileExport } from '../../hooks/useFileExport';
 import { useUser } from '../../hooks/useStoreValues';
 import { ROUTES } from '../../navigation/routes';
 import { formatDateTime, formatDay } from '../../utils/timestamps';
+import DataExportRow from './DataExportRow';
 
 const SharingConsents = () => {
   const { consents, error, reload } = useSharingConsents();
@@ -61,7 +61,6 @@ const SharingConsents = () => {
 const PrivacyScreen = ({ navigation }) => {
   const { readingConsentAt } = useUser();
   const readingConsent = useReadingConsent();
-  const { isExporting, exportUserData } = useFileExport();
   const { signOutEverywhereConfirmation } = useAccountActions();
   return (
     <Screen header={<StackHeader title={getText('privacy.title')} onBack={navigation.goBack} />}>
@@ -73,13 +72,7 @@ const PrivacyScreen = ({ navigation }) => {
             caption={getText('privacy.noticeCaption')}
             onPress={() => navigation.navigate(ROUTES.privacyNotice)}
           />
-          <MenuRow
-            icon="download"
-            title={getText('privacy.download')}
-            caption={getText('privacy.downloadCaption')}
-            isBusy={isExporting}
-            onPress={exportUserData}
-          />
+          <DataExportRow />
           <MenuRow
             icon="devices"
             title={getText('privacy.signOutAll')}

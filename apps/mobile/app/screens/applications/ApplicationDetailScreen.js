@@ -22,12 +22,10 @@ import StackHeader from '../../components/layout/StackHeader';
 import VehicleSummary from '../../components/vehicles/VehicleSummary';
 import { getText } from '../../content';
 import { SPACING } from '../../design-system/tokens';
-import {
-  useApplication,
-  useApplicationVehicle,
-  useReadReceipt,
-} from '../../hooks/applications/useApplication';
+import { useApplication } from '../../hooks/applications/useApplication';
+import { useApplicationVehicle } from '../../hooks/applications/useApplicationVehicle';
 import { useDraftLauncher } from '../../hooks/applications/useDraftLauncher';
+import { useReadReceipt } from '../../hooks/notifications/useReadReceipt';
 import { useDeviceActions } from '../../hooks/useDeviceActions';
 import { getDocumentDestination } from '../../navigation/destinations';
 import { ROUTES } from '../../navigation/routes';

@@ -19,7 +19,7 @@ import { useApplicationList } from '../../hooks/applications/useApplicationList'
 import { useDraftLauncher } from '../../hooks/applications/useDraftLauncher';
 import { useNotificationList } from '../../hooks/notifications/useNotificationList';
 import { usePushPermission } from '../../hooks/notifications/usePushPermission';
-import { useCoverPhotoLookup } from '../../hooks/vehicles/useVehicleList';
+import { useCoverPhotoLookup } from '../../hooks/vehicles/useCoverPhotoLookup';
 import { useDraft } from '../../hooks/wizard/useDraft';
 import { ROUTES } from '../../navigation/routes';
 import { appendCount, appendUnreadCount } from '../../utils/labels';

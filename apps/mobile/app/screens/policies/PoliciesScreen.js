@@ -11,7 +11,7 @@ import { getText } from '../../content';
 import { useDraftLauncher } from '../../hooks/applications/useDraftLauncher';
 import { usePolicyList } from '../../hooks/policies/usePolicies';
 import { useToday } from '../../hooks/useStoreValues';
-import { useCoverPhotoLookup } from '../../hooks/vehicles/useVehicleList';
+import { useCoverPhotoLookup } from '../../hooks/vehicles/useCoverPhotoLookup';
 import { ROUTES } from '../../navigation/routes';
 import { appendCount } from '../../utils/labels';
 

@@ -21,11 +21,11 @@ import PolicyAmounts from '../../components/policies/PolicyAmounts';
 import PolicyTicket from '../../components/policies/PolicyTicket';
 import { getText } from '../../content';
 import { useDraftLauncher } from '../../hooks/applications/useDraftLauncher';
-import { useRenewalState } from '../../hooks/policies/usePolicies';
+import { useRenewalState } from '../../hooks/policies/useRenewalState';
 import { useDeviceActions } from '../../hooks/useDeviceActions';
 import { useFileExport } from '../../hooks/useFileExport';
 import { useToday } from '../../hooks/useStoreValues';
-import { useCoverPhotoLookup } from '../../hooks/vehicles/useVehicleList';
+import { useCoverPhotoLookup } from '../../hooks/vehicles/useCoverPhotoLookup';
 import { ROUTES } from '../../navigation/routes';
 import { withPolicy } from './withPolicy';
 

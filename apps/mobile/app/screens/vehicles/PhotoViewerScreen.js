@@ -10,7 +10,7 @@ import ImageViewer from '../../components/media/ImageViewer';
 import { getText } from '../../content';
 import { useIsOffline } from '../../hooks/useStoreValues';
 import { usePhotoActions } from '../../hooks/vehicles/usePhotoActions';
-import { useVehicle } from '../../hooks/vehicles/useVehicleList';
+import { useVehicle } from '../../hooks/vehicles/useVehicle';
 
 const PhotoViewerScreen = ({ navigation, route }) => {
   const { vehicleId, photoId } = route.params;

@@ -8,8 +8,8 @@ import RegistrationPrefillCard from '../../components/vehicles/RegistrationPrefi
 import VehicleFields from '../../components/vehicles/VehicleFields';
 import { getText } from '../../content';
 import { useApplication } from '../../hooks/applications/useApplication';
+import { useVehicle } from '../../hooks/vehicles/useVehicle';
 import { useVehicleForm } from '../../hooks/vehicles/useVehicleForm';
-import { useVehicle } from '../../hooks/vehicles/useVehicleList';
 import { getDocumentDestination } from '../../navigation/destinations';
 
 const VehicleForm = ({ title, navigation, ...formOptions }) => {

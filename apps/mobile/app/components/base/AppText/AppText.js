@@ -29,6 +29,7 @@ const AppText = ({
         textAlign: TEXT_ALIGNMENTS[align],
         writingDirection: direction,
         flexShrink: 1,
+        minWidth: 0,
       },
       style,
     ]}

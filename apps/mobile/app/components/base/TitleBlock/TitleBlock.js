@@ -1,9 +1,14 @@
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import AppText from '../AppText/AppText';
 
+const LONG_TITLE_LENGTH = 28;
+
+const getWidthFactor = (title) =>
+  Math.max(PixelRatio.getFontScale(), title.length > LONG_TITLE_LENGTH ? 2 : 1);
+
 /** A title over a muted caption. In a wrapping row, it pushes siblings down below `minWidth`. */
 const TitleBlock = ({ title, caption, variant = 'strong', color, minWidth = 0 }) => (
-  <View style={[styles.block, { flexBasis: minWidth * PixelRatio.getFontScale() }]}>
+  <View style={[styles.block, { flexBasis: minWidth * getWidthFactor(title) }]}>
     <AppText variant={variant} color={color}>
       {title}
     </AppText>
