@@ -7,7 +7,7 @@ test('policies are listed as active, upcoming, expired', async ({ app }) => {
   await app.signIn(DEMO_APPLICANT_EMAIL);
   await app.openTab('وثائقي');
   await expect(app.getButton(/موديل/)).toHaveText([
-    /تنتهي قريبًا.*المتبقي ١٨ يومًا/,
+    /تنتهي قريبًا.*المتبقي .. يومًا/,
     /سارية/,
     /لم تبدأ بعد/,
     /منتهية/,

@@ -20,7 +20,7 @@ let output;
 
 function startDevCommand(envOverrides) {
   output = '';
-  devProcess = spawn(process.execPath, ['dev/start.js', '--no-open', '--reader', 'stand-in'], {
+  devProcess = spawn('npm', ['run', 'dev', '--', '--no-open', '--reader', 'stand-in'], {
     cwd: REPOSITORY_DIRECTORY,
     env: { ...sandbox.env, ...envOverrides },
   });

@@ -74,7 +74,7 @@ test.describe('the production build', () => {
       SUPPORT_EMAIL: 'support@mizalla.example',
       SUPPORT_PHONE: '8001000000',
     };
-    serverProcess = spawn(process.execPath, ['apps/server/dist/main.js'], {
+    serverProcess = spawn('npm', ['start'], {
       cwd: REPOSITORY_DIRECTORY,
       env,
       stdio: ['ignore', 'ignore', 'inherit'],
