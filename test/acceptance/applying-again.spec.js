@@ -27,6 +27,44 @@ test('a returning user applies in at most 8 taps and types nothing', async ({
   });
 });
 
+test("a vehicle's saved registration is read when reused, so another's card warns", async ({
+  app,
+  applicant,
+}) => {
+  const vehicle = await applicant.addVehicle({ plateNumber: '77' });
+  await applicant.uploadFile(
+    'registration',
+    applicant.getSpecimen('registration').path,
+    vehicle.id,
+  );
+  await app.signIn(applicant.email);
+  await app.openDocumentsStep();
+  await app.grantReadingConsent();
+  await app.pressButton('استخدم المستندات المحفوظة');
+  await app.pressButton('التالي');
+
+  await expect(app.getText('اللوحة في الاستمارة تختلف')).toBeVisible();
+});
+
+test('a rejection over the value opens the draft at the value', async ({
+  app,
+  applicant,
+  reviewer,
+}) => {
+  const application = await applicant.submitApplication({ type: 'comprehensive' });
+  await reviewer.rejectApplication(application, 'القيمة التقديرية بعيدة عن سعر السوق.');
+  await app.signIn(applicant.email);
+  await app.openPath(`applications/${application.id}`);
+  await app.pressButton('صحّح وقدّم من جديد');
+  await app.fillFields({ 'القيمة التقديرية': '70000' });
+  await app.pressButton('التالي');
+  await app.advanceToSendStep();
+  await app.submitDraft();
+
+  const { items } = await applicant.sendRequest('GET', '/applications');
+  expect(items[0].vehicle.valueSar).toBe(70000);
+});
+
 test.describe('after a rejection', () => {
   let rejectedApplication;
 

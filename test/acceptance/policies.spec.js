@@ -71,8 +71,8 @@ test.describe('a comprehensive policy in its last weeks', () => {
     await app.pressButton(/تنتهي/);
     await app.pressButton('جدّد الوثيقة');
     await app.pressButton('التالي');
-    await app.pressButton('استخدم المستندات المحفوظة');
-    await app.pressButton('التالي');
+    await expect(app.getDocumentCard('identity')).toContainText('محفوظة');
+    await app.advanceToSendStep();
     await app.submitDraft();
 
     const [renewal] = (await applicant.sendRequest('GET', '/applications')).items;

@@ -1,3 +1,4 @@
+import { formatDate } from '@mizalla/rules/formatting';
 import { createVin } from '../support/api-user.js';
 import { expect, FAILED_REQUEST_LOG, test, USES_READER } from '../support/fixtures.js';
 import { getSpecimen } from '../support/specimens.js';
@@ -78,6 +79,17 @@ test.describe('from a registration photo', () => {
     await expect(app.getButton('عرض استمارة المركبة')).toBeVisible();
   });
 
+  test("replacing the photo clears the first photo's values", async ({ app, page }) => {
+    await app.uploadAndReadDocuments({ kinds: ['registration'] });
+    const fields = { year: { value: '2019', confidence: 0.9 } };
+    await page.route('**/extract', (route) => route.fulfill({ json: { status: 'done', fields } }));
+    await app.pressButton('استبدال، استمارة المركبة');
+    await app.uploadDocument('registration');
+
+    await expect(app.getField('سنة الصنع')).toHaveValue('٢٠١٩');
+    await expect(app.getField('رقم الهيكل')).toHaveValue('');
+  });
+
   test('a failed reading keeps what was typed', async ({ app, server }) => {
     await server.setReaderMode('failing');
     await app.fillFields({ 'سنة الصنع': '2019' });
@@ -87,6 +99,20 @@ test.describe('from a registration photo', () => {
     await expect(app.getText('تعذّرت قراءة المستند')).toBeVisible();
     await expect(app.getField('سنة الصنع')).toHaveValue('2019');
   });
+});
+
+test("a registration added on the vehicle's page shows its expiry date", async ({
+  app,
+  applicant,
+}) => {
+  await applicant.addVehicle();
+  await applicant.sendRequest('PUT', '/me/reading-consent', { granted: true });
+  await app.signIn(applicant.email);
+  await app.openFirstVehicle();
+  await app.uploadDocument('registration');
+  await expect(
+    app.getText(formatDate(getSpecimen('registration-01').fields.expiryDate)),
+  ).toBeVisible();
 });
 
 test("an edit shows on the vehicle's page", async ({ app, applicant }) => {

@@ -47,6 +47,10 @@ function checkStartDate({ requestedStart, existingPolicies = [], today }) {
   };
 }
 
+function checkFiles({ documents = {} }) {
+  return { pdf_cannot_be_opened: Object.values(documents).some((file) => file.pageCount === null) };
+}
+
 function listFailedChecks(documentKind, checks) {
   return Object.keys(checks)
     .filter((code) => checks[code])
@@ -56,7 +60,7 @@ function listFailedChecks(documentKind, checks) {
 /**
  * Lists the inconsistencies shown to both applicant and reviewer. None of them blocks.
  * @param {object} context `applicantData` (normalised), `applicant`, `vehicle`, `today`, and
- *   optionally `requestedStart` and `existingPolicies`.
+ *   optionally `documents`, `requestedStart` and `existingPolicies`.
  * @returns {{code: string, documentKind: string|null}[]} `code` is a key of WARNING_MESSAGES.
  */
 export function findApplicationWarnings(context) {
@@ -65,6 +69,7 @@ export function findApplicationWarnings(context) {
     ...listFailedChecks('license', checkPersonalDocument('license', license, context)),
     ...listFailedChecks('registration', checkRegistration(registration, context)),
     ...listFailedChecks('identity', checkPersonalDocument('identity', identity, context)),
+    ...listFailedChecks(null, checkFiles(context)),
     ...listFailedChecks(null, checkStartDate(context)),
   ];
 }

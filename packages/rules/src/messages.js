@@ -123,6 +123,7 @@ export const WARNING_MESSAGES = {
   registration_sequence_mismatch: 'الرقم التسلسلي في الاستمارة يختلف عن المسجل للمركبة.',
   registration_expired: 'الاستمارة منتهية، وهذا لا يمنع طلب التأمين.',
   vin_other_owner: 'رقم الهيكل نفسه مسجل في حساب مستخدم آخر. ربما انتقلت ملكية المركبة.',
+  pdf_cannot_be_opened: 'أحد ملفات PDF محمي بكلمة مرور أو تالف، ولا يستطيع المراجع فتحه.',
   start_date_passed: 'تاريخ البدء المطلوب مضى، وستبدأ الوثيقة بأثر رجعي.',
   dates_already_covered: 'للمركبة وثيقة أخرى تغطي جزءًا من هذه المدة.',
 };

@@ -43,6 +43,7 @@ for (const [overrides, expectedCodes] of [
   [{ registration: { ownerName: 'فهد ناصر' } }, ['registration_other_owner']],
   [{ registration: { plateNumber: '1' } }, ['registration_plate_mismatch']],
   [{ registration: { vin: 'JTDZZ9AB5K0000123' } }, ['registration_vin_mismatch']],
+  [{ documents: { license: { pageCount: null } } }, ['pdf_cannot_be_opened']],
   [{ requestedStart: '2027-01-07' }, ['start_date_passed']],
   [{ existingPolicies: [{ startDate: '2026-01-09', endDate: TODAY }] }, ['dates_already_covered']],
 ]) {

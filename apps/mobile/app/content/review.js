@@ -12,7 +12,8 @@ export default {
     emptyTitle: 'لا طلبات تنتظرك',
     emptyMessage: 'يظهر كل طلب جديد هنا فور وصوله.',
     noCaseTitle: 'لا يوجد طلب مفتوح',
-    noCaseMessage: 'اختر طلبًا من القائمة، أو ابحث عن طلب سابق.',
+    noCaseMessage: 'تظهر هنا مستندات الطلب الذي تفتحه وبياناته.',
+    ownCase: 'طلبك الشخصي، يراجعه زميل',
     shortTypes: { comprehensive: 'شامل', third_party: 'ضد الغير' },
 
     caseTitle: 'مراجعة الطلب',
@@ -66,6 +67,7 @@ export default {
     insurersFailed: 'تعذّر تحميل شركات التأمين.',
     noInsurers: 'لا توجد شركات تأمين بعد. اطلب من مسؤول النظام إضافتها.',
     premiumHint: 'مع ضريبة القيمة المضافة',
+    deductibleHint: 'صفر إن لم يوجد',
     resultingTerm: 'تسري %{term}',
     coverage: 'التغطيات وحدودها',
     addCoverage: 'إضافة تغطية',

@@ -35,6 +35,7 @@ export default {
     readerTitle: 'املأها من صورة الاستمارة',
     readerCaption: 'صورة واحدة تغنيك عن الكتابة',
     readerDone: 'ملأنا البيانات من الاستمارة. راجعها ثم احفظ.',
+    otherRegistration: 'لا تبدو هذه استمارة هذه المركبة. تحقق منها واستبدلها إن لزم.',
     addedOn: 'أضيفت في %{date}',
     policies: 'وثائق المركبة',
     applications: 'طلبات المركبة',

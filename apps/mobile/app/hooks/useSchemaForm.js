@@ -29,6 +29,12 @@ export function useSchemaForm(schema, defaultValues) {
     isSubmitting,
     errorText: errors.root?.message ?? (hasInvalidFields ? getText('common.fixFields') : undefined),
     showRequestError,
+    /** Returns the props that make a field's Enter key move to the field `name`. */
+    getNextFieldProps: (name) => ({
+      enterKeyHint: 'next',
+      blurOnSubmit: false,
+      onSubmitEditing: () => form.setFocus(name),
+    }),
     createSubmitHandler: (saveValues) =>
       form.handleSubmit((values) => saveValues(values).catch(showRequestError)),
   };

@@ -10,6 +10,7 @@ import ReviewStep from '../screens/wizard/ReviewStep';
 import SendStep from '../screens/wizard/SendStep';
 import TypeStep from '../screens/wizard/TypeStep';
 import VehicleStep from '../screens/wizard/VehicleStep';
+import { findDocumentsBlocker } from '../utils/draftBlockers';
 import { WIZARD_STEPS } from './routes';
 
 const STEP_COMPONENTS = {
@@ -32,10 +33,12 @@ const StepNavigator = ({ onStepChange, ...navigatorProps }) => {
     onStepChange(step);
   }, [onStepChange, step]);
 
+  const incompleteStep = findDocumentsBlocker(useDraft())?.step;
   const header = (
     <WizardHeader
       steps={WIZARD_STEPS}
       stepIndex={state.index}
+      incompleteStep={incompleteStep}
       onBack={navigation.goBack}
       onClose={() => navigation.getParent().goBack()}
     />
@@ -54,6 +57,12 @@ const Steps = createNavigatorFactory(StepNavigator)();
 /** Hands the draft to the current step. Every step after the first needs its vehicle. */
 const StepScene = ({ route, navigation }) => {
   const wizard = useDraft();
+  // A browser's history can open a later step of a draft that no longer exists.
+  const isStepUnreachable = wizard.draft?.vehicleId === null && route.name !== 'vehicle';
+  useEffect(() => {
+    if (isStepUnreachable) navigation.navigate('vehicle');
+  }, [isStepUnreachable, navigation]);
+
   if (!wizard.draft) return null;
   const Step = wizard.vehicle ? STEP_COMPONENTS[route.name] : VehicleStep;
   return <Step wizard={wizard} navigation={navigation} />;

@@ -6,6 +6,7 @@ import { endSession } from './sessionSlice';
  * late extraction never overwrites it.
  * @typedef {object} DraftDocument
  * @property {object} media
+ * @property {boolean} [isSavedWithVehicle] The file is the vehicle's own registration.
  * @property {{status: 'unread'|'pending'|'done'|'failed'|'reused', fields: object, error?: string}} extraction
  * @property {Object<string, string>} typedFields Edited or confirmed values, as typed.
  * @property {Object<string, string>} [previousTypedFields] Those of the file that this one replaced.
@@ -22,16 +23,17 @@ export const draftSlice = createSlice({
       Object.assign(draft, {
         vehicleId,
         requestedStart: null,
-        valueSar: '',
+        valueSar: null,
         rejectionReason: null,
       });
       delete draft.documents.registration;
     },
 
-    attachDocument(draft, { payload: { kind, media } }) {
+    attachDocument(draft, { payload: { kind, media, isSavedWithVehicle = false } }) {
       if (!draft) return;
       draft.documents[kind] = {
         media,
+        isSavedWithVehicle,
         extraction: { status: 'unread', fields: {} },
         typedFields: {},
         previousTypedFields: {

@@ -1,6 +1,6 @@
 import { extractDocument } from '../services/mediaService';
 import { createRequestId } from '../services/requestId';
-import { reuseDocument, setDraft, setExtraction } from './draftSlice';
+import { attachDocument, reuseDocument, setDraft, setExtraction } from './draftSlice';
 import { selectUser } from './sessionSlice';
 
 /** Replaces the draft. `reusedDocuments` lists `{kind, media, fields}` from an earlier application. */
@@ -15,7 +15,8 @@ export const createDraft =
         vehicleId: null,
         type: null,
         requestedStart: null,
-        valueSar: '',
+        valueSar: null,
+        isRenewal: false,
         rejectionReason: null,
         isAwaitingReply: false,
         documents: {},
@@ -43,3 +44,15 @@ export const extractDraftDocuments =
         dispatch(runExtraction(kind, media.id));
     }
   };
+
+/** Attaches `{kind, media, fields}` documents. One with no confirmed fields is extracted first. */
+export const attachSavedDocuments = (documents) => (dispatch) => {
+  for (const { kind, media, fields } of documents) {
+    if (fields) {
+      dispatch(reuseDocument({ kind, media, fields }));
+    } else {
+      dispatch(attachDocument({ kind, media, isSavedWithVehicle: true }));
+      dispatch(extractDraftDocuments({ status: 'unread', kind }));
+    }
+  }
+};

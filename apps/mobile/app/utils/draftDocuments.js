@@ -9,7 +9,7 @@ import { formatFieldValue } from './fieldValues';
 /** Resolves each field of a draft document: typed text, else the extraction, else known facts. */
 export function describeDraftDocument(
   kind,
-  { media, extraction, typedFields, previousTypedFields = {} },
+  { media, extraction, typedFields, previousTypedFields = {}, isSavedWithVehicle },
   { profile, vehicle, today },
 ) {
   const defaultValues = getDefaultDocumentFields(kind, { profile, vehicle });
@@ -18,9 +18,16 @@ export function describeDraftDocument(
     ([key, { parseInput, isRequired = false }]) => {
       const extractedField = extraction.fields[key];
       const fallbackText = previousTypedFields[key] ?? formatFieldValue(key, defaultValues[key]);
-      const initialText = extractedField
-        ? formatFieldValue(key, extractedField.value)
-        : fallbackText;
+      // The user already corrected this file's unclear values in the vehicle form.
+      const isSuperseded =
+        isSavedWithVehicle &&
+        extractedField &&
+        isLowConfidence(extractedField) &&
+        fallbackText !== '';
+      const initialText =
+        extractedField && !isSuperseded
+          ? formatFieldValue(key, extractedField.value)
+          : fallbackText;
       // A fallback must not pass for a value that was read from the document.
       const isUnverified = extractedField
         ? isLowConfidence(extractedField)
@@ -62,6 +69,7 @@ export function collectApplicantData(documents) {
 
 export function findDraftWarnings({ documents, profile, vehicle, requestedStart, today }) {
   return findApplicationWarnings({
+    documents: Object.fromEntries(documents.map(({ kind, media }) => [kind, media])),
     applicantData: collectApplicantData(documents),
     applicant: profile,
     vehicle,

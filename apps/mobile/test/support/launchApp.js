@@ -1,6 +1,7 @@
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { createApp } from '../../App';
+import { MOTION } from '../../app/design-system/tokens';
 // Compiled up front, so that its lazy import does not count against a query's timeout.
 import '../../app/navigation/SignedInNavigator';
 import { createEncryptedStorage } from '../../app/services/encryptedStorage';
@@ -53,5 +54,8 @@ export async function launchApp() {
 }
 
 export async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  // A wizard step ignores touches while it fades in.
+  await act(() => jest.advanceTimersByTimeAsync(MOTION.transitionMs));
+  fireEvent.press(control);
 }

@@ -1,4 +1,3 @@
-import { getDefaultDocumentFields } from '@mizalla/rules/document-fields';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { VehiclesService } from '../vehicles/vehicles.service.js';
 import { ApplicationsService } from './applications.service.js';
@@ -9,12 +8,9 @@ function getSubmittedDocument(application, kind) {
     : null;
 }
 
-/** A registration that was never submitted has the fields that the owner saved on the vehicle. */
+/** A registration that was never submitted has no confirmed fields; the client extracts them. */
 function getVehicleRegistration(vehicle) {
-  if (!vehicle.registration) return null;
-  const fields = getDefaultDocumentFields('registration', { vehicle });
-  if (vehicle.registrationExpiryDate) fields.expiryDate = vehicle.registrationExpiryDate;
-  return { media: vehicle.registration, fields };
+  return vehicle.registration && { media: vehicle.registration, fields: null };
 }
 
 @Injectable()

@@ -29,7 +29,7 @@ async function prepareImage(uploadedBytes, mimeType, { sidePixels, jpegOptions }
   return { bytes, thumbnail: await createThumbnail(openImage(bytes)), pageCount: 1 };
 }
 
-/** An unrenderable PDF is kept: the user types its fields, and a reviewer downloads it. */
+/** An unrenderable PDF is kept: only its extraction and previews fail. */
 async function preparePdf(bytes) {
   const page = await renderPdfPage(bytes, { longSidePixels: PDF_THUMBNAIL_SIDE_PIXELS }).catch(
     () => null,

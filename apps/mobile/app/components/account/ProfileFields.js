@@ -9,11 +9,16 @@ const CITY_OPTIONS = Object.entries(SAUDI_CITIES).map(([englishName, name]) => (
   caption: englishName,
 }));
 
-const ProfileFields = ({ control }) => (
+const ProfileFields = ({ form: { control, getNextFieldProps } }) => (
   <>
-    <FormField control={control} name="fullName" hint={getText('fields.fullNameHint')} />
-    <FormField control={control} name="nationalId" />
-    <FormField control={control} name="mobile" />
+    <FormField
+      control={control}
+      name="fullName"
+      {...getNextFieldProps('nationalId')}
+      hint={getText('fields.fullNameHint')}
+    />
+    <FormField control={control} name="nationalId" {...getNextFieldProps('mobile')} />
+    <FormField control={control} name="mobile" {...getNextFieldProps('birthDate')} />
     <FormField control={control} name="birthDate" />
     <FormField
       control={control}

@@ -35,6 +35,7 @@ class NormalizingOtpInput extends OtpTextInput {
 const CodeInput = ({ hasError, onChange }) => (
   <NormalizingOtpInput
     autoFocus
+    selectTextOnFocus
     aria-label={getText('fields.code')}
     autoComplete="one-time-code"
     keyboardType="number-pad"

@@ -8,7 +8,12 @@ import SelectField from '../forms/SelectField';
 import InsurerLogo from '../policies/InsurerLogo';
 import CoverageEditor from './CoverageEditor';
 
-const AcceptanceFields = ({ control, insurers, requestedStart, isBackdated }) => {
+const AcceptanceFields = ({
+  form: { control, getNextFieldProps },
+  insurers,
+  requestedStart,
+  isBackdated,
+}) => {
   const insurerOptions = (insurers.items ?? []).map((insurer) => ({
     value: insurer.id,
     label: insurer.name,
@@ -33,15 +38,21 @@ const AcceptanceFields = ({ control, insurers, requestedStart, isBackdated }) =>
         component={SelectField}
         options={insurerOptions}
       />
-      <FormField control={control} name="policyNumber" />
+      <FormField control={control} name="policyNumber" {...getNextFieldProps('premiumSar')} />
       <Row align="flex-start">
         <FormField
           control={control}
           name="premiumSar"
+          {...getNextFieldProps('deductibleSar')}
           hint={getText('review.premiumHint')}
           style={styles.amount}
         />
-        <FormField control={control} name="deductibleSar" style={styles.amount} />
+        <FormField
+          control={control}
+          name="deductibleSar"
+          hint={getText('review.deductibleHint')}
+          style={styles.amount}
+        />
       </Row>
       <Banner
         tone="neutral"

@@ -42,7 +42,7 @@ const DecisionPanel = ({ decisionState, application, warnings }) => {
         />
         {isAccepting ? (
           <AcceptanceFields
-            control={form.control}
+            form={form}
             insurers={decisionState.insurers}
             requestedStart={application.requestedStart}
             isBackdated={warnings.some(({ code }) => code === 'start_date_passed')}

@@ -7,9 +7,10 @@ import Card from '../base/Card/Card';
 import Row from '../base/Row/Row';
 import Tag from '../base/Tag/Tag';
 import TitleBlock from '../base/TitleBlock/TitleBlock';
+import IconLine from '../cards/IconLine';
 import VehiclePicture from '../vehicles/VehiclePicture';
 
-const QueueCard = ({ item, now, isSelected, onPress }) => {
+const QueueCard = ({ item, now, isOwn, isSelected, onPress }) => {
   const waitingMs = now - Date.parse(item.submittedAt);
   return (
     <Card gap="xs" aria-current={isSelected} isSelected={isSelected} onPress={onPress}>
@@ -34,6 +35,7 @@ const QueueCard = ({ item, now, isSelected, onPress }) => {
           <StatusTag status={item.status} />
         )}
       </Row>
+      {isOwn && <IconLine icon="lock" color="muted" text={getText('review.ownCase')} />}
     </Card>
   );
 };

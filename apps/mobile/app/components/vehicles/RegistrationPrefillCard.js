@@ -34,11 +34,7 @@ const RegistrationPrefillCard = ({ registration, onOpenDocument }) => {
         <Banner tone="success" text={getText('vehicles.readerDone')} />
       )}
       {extraction && (
-        <ExtractionNotice
-          kind="registration"
-          extraction={extraction}
-          onRetry={extractRegistration}
-        />
+        <ExtractionNotice media={media} extraction={extraction} onRetry={extractRegistration} />
       )}
       {(!media || !consent.isChecked) && (
         <ConsentCheckbox label={getText('documents.readingConsent')} {...consent} />

@@ -36,7 +36,12 @@ const USAGE_OPTIONS = VEHICLE_USAGES.map((usage) => ({
   label: getText(`vehicles.usages.${usage}`),
 }));
 
-const VehicleFields = ({ control, values, getCheckProps, setFieldValue }) => {
+const VehicleFields = ({
+  form: { control, getNextFieldProps },
+  values,
+  getCheckProps,
+  setFieldValue,
+}) => {
   const selectedMake = findCatalogueEntry(VEHICLE_MAKES, values.make);
   const suggestedMake = findMakeByVin(values.vin);
   const getFieldProps = (name) => ({ control, name, ...getCheckProps(name) });
@@ -59,7 +64,7 @@ const VehicleFields = ({ control, values, getCheckProps, setFieldValue }) => {
       </Section>
       <Section title={getText('vehicles.identifiers')}>
         <RegistrationGuide />
-        <FormField {...getFieldProps('vin')} />
+        <FormField {...getFieldProps('vin')} {...getNextFieldProps('sequenceNumber')} />
         <FormField {...getFieldProps('sequenceNumber')} />
       </Section>
       <Section title={getText('vehicles.description')}>

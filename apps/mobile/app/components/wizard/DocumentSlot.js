@@ -22,12 +22,12 @@ const listExtractedFacts = (fields) =>
     }));
 
 const SlotContent = ({ document, onChangeField, onRetryExtraction }) => {
-  const { kind, extraction, fields, needsManualEntry, pendingFieldCount } = document;
+  const { media, extraction, fields, needsManualEntry, pendingFieldCount } = document;
   if (extraction.status === 'pending') return <Skeleton shape="lines" />;
   if (needsManualEntry) {
     return (
       <View>
-        <ExtractionNotice kind={kind} extraction={extraction} onRetry={onRetryExtraction} />
+        <ExtractionNotice media={media} extraction={extraction} onRetry={onRetryExtraction} />
         <DocumentFields
           isAlwaysEditable
           fields={fields.filter(({ isRequired }) => isRequired)}

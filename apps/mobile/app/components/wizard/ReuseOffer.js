@@ -15,7 +15,7 @@ const ReuseOffer = ({ documents, onOpenDocument, onReuse }) => (
     <DocumentStrip mediaFiles={documents.map(({ media }) => media)} onOpen={onOpenDocument} />
     <Button
       isSmall
-      variant="secondary"
+
       icon="check"
       label={getText('wizard.reuse')}
       onPress={onReuse}

@@ -7,6 +7,7 @@ import AppText from '../base/AppText/AppText';
 import Icon from '../base/Icon/Icon';
 import IconButton from '../base/IconButton/IconButton';
 import StackHeader from '../layout/StackHeader';
+import { useIsHeightCompact } from '../layout/useIsHeightCompact';
 
 const INDICATOR_STYLES = {
   stepIndicatorSize: 24,
@@ -35,16 +36,17 @@ const StepText = ({ stepStatus, children }) => (
   </AppText>
 );
 
-const renderCircle = ({ position, stepStatus }) =>
+const StepCircle = ({ position, stepStatus, isIncomplete }) =>
   stepStatus === 'finished' ? (
-    <Icon name="check" color="paper" size={14} strokeWidth={3} />
+    <Icon name={isIncomplete ? 'edit' : 'check'} color="paper" size={14} strokeWidth={3} />
   ) : (
     <StepText stepStatus={stepStatus}>{formatNumber(position + 1)}</StepText>
   );
 
 const renderLabel = ({ label, stepStatus }) => <StepText stepStatus={stepStatus}>{label}</StepText>;
 
-const WizardHeader = ({ steps, stepIndex, onBack, onClose }) => {
+const WizardHeader = ({ steps, stepIndex, incompleteStep, onBack, onClose }) => {
+  const isHeightCompact = useIsHeightCompact();
   const labels = steps.map((step) => getText(`wizard.steps.${step}`));
   return (
     <>
@@ -61,14 +63,16 @@ const WizardHeader = ({ steps, stepIndex, onBack, onClose }) => {
           total: steps.length,
           step: labels[stepIndex],
         })}
-        style={styles.indicator}
+        style={[styles.indicator, isHeightCompact && styles.hidden]}
       >
         <StepIndicator
           stepCount={steps.length}
           currentPosition={stepIndex}
           labels={labels}
           customStyles={INDICATOR_STYLES}
-          renderStepIndicator={renderCircle}
+          renderStepIndicator={(step) => (
+            <StepCircle {...step} isIncomplete={steps[step.position] === incompleteStep} />
+          )}
           renderLabel={renderLabel}
         />
       </View>
@@ -77,6 +81,7 @@ const WizardHeader = ({ steps, stepIndex, onBack, onClose }) => {
 };
 
 const styles = StyleSheet.create({
+  hidden: { display: 'none' },
   indicator: { paddingBottom: SPACING.xxs, pointerEvents: 'none' },
 });
 

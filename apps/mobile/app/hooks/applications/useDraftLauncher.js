@@ -7,6 +7,9 @@ import { discardUploads } from '../../store/uploadThunks';
 import { useConfirmation } from '../useConfirmation';
 import { useToday } from '../useStoreValues';
 
+// A rejection over the estimated value or the type of cover is fixed in the type step.
+const TERMS_REASON_PATTERN = /القيمة|شامل/;
+
 const isDraftUpload = ({ target }) => target.scope === 'draft';
 const discardDraftUploads = () => discardUploads(isDraftUpload);
 
@@ -48,11 +51,12 @@ export function useDraftLauncher(openWizard) {
         step: 'type',
         vehicleId: policy.vehicleId,
         type: policy.type,
+        isRenewal: true,
         requestedStart: getRenewalStartDate(policy, today),
       }),
     applyAgain: ({ type, requestedStart, rejectionReason, documents, applicantData }, vehicleId) =>
       startDraft({
-        step: 'documents',
+        step: TERMS_REASON_PATTERN.test(rejectionReason) ? 'type' : 'documents',
         vehicleId,
         type,
         requestedStart: requestedStart >= today ? requestedStart : null,

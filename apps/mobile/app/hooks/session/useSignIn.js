@@ -53,10 +53,11 @@ export function useSignIn() {
       try {
         showCodeStep((await requestSignInCode(http, address)).resendAfterSeconds);
       } catch (error) {
-        // A code sent within the last minute can still be entered.
-        if (error.status === 429 && error.retryAfterSeconds <= RESEND_INTERVAL_SECONDS)
-          showCodeStep(error.retryAfterSeconds);
-        throw error;
+        // A code sent within the last minute can still be entered, unless that send failed.
+        const isCoolingDown =
+          error.status === 429 && error.retryAfterSeconds <= RESEND_INTERVAL_SECONDS;
+        if (!isCoolingDown || errors.request || errors.email) throw error;
+        showCodeStep(error.retryAfterSeconds);
       }
     });
   }

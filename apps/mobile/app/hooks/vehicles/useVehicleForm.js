@@ -1,6 +1,6 @@
 import { isLowConfidence } from '@mizalla/rules/document-fields';
 import { createVehicleSchema } from '@mizalla/rules/schemas';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { getText } from '../../content';
 import { api } from '../../store/api';
 import { formatFieldValue, formatFieldValues } from '../../utils/fieldValues';
@@ -40,17 +40,31 @@ export function useVehicleForm({ vehicleId, initialFacts = {} }) {
     usage: initialFacts.usage ?? 'private',
   });
 
+  const prefilledTexts = useRef({});
+
+  // A value from a replaced photo may belong to another vehicle.
+  function clearPrefilledFields() {
+    for (const [name, text] of Object.entries(prefilledTexts.current)) {
+      if (form.getValues(name) === text) form.resetField(name);
+    }
+    prefilledTexts.current = {};
+  }
+
   async function prefillFields(pendingExtraction) {
     const valuesBeforeExtraction = { ...form.getValues() };
     const { fields } = await pendingExtraction;
     const lowConfidenceTexts = {};
+    const uneditedNames = TEXT_FIELD_NAMES.filter(
+      (name) => form.getValues(name) === valuesBeforeExtraction[name],
+    );
+    if (Object.keys(fields).length > 0) clearPrefilledFields();
     for (const [key, field] of Object.entries(fields)) {
       const name = key === 'expiryDate' ? 'registrationExpiryDate' : key;
-      const wasEditedMeanwhile = form.getValues(name) !== valuesBeforeExtraction[name];
-      if (!TEXT_FIELD_NAMES.includes(name) || wasEditedMeanwhile) continue;
+      if (!uneditedNames.includes(name)) continue;
 
       const text = formatFieldValue(name, field.value);
       form.setValue(name, text, { shouldDirty: true, shouldValidate: true });
+      prefilledTexts.current[name] = text;
       if (isLowConfidence(field)) lowConfidenceTexts[name] = text;
     }
     setUncheckedTexts(lowConfidenceTexts);

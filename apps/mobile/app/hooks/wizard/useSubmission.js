@@ -44,7 +44,7 @@ export function useSubmission(wizard, onSubmitted) {
   }
 
   async function postDraft() {
-    if (needsVehicleValue(wizard)) {
+    if (needsVehicleValue(wizard) && draft.valueSar !== null) {
       await saveVehicle({
         vehicleId: vehicle.id,
         vehicle: { ...vehicle, valueSar: draft.valueSar },

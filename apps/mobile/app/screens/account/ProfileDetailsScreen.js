@@ -16,7 +16,7 @@ const ProfileDetailsScreen = ({ navigation }) => {
       footer={<SubmitFooter form={form} label={getText('common.save')} onSubmit={submitProfile} />}
     >
       <ScrollBody>
-        <ProfileFields control={form.control} />
+        <ProfileFields form={form} />
         <Banner tone="neutral" text={getText('account.detailsNote')} />
       </ScrollBody>
       <UnsavedChangesDialog {...leaveDialog} />

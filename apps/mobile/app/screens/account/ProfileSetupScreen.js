@@ -24,7 +24,7 @@ const ProfileSetupScreen = ({ navigation }) => {
     >
       <ScrollBody>
         <AppText color="muted">{getText('account.setupPrompt')}</AppText>
-        <ProfileFields control={form.control} />
+        <ProfileFields form={form} />
         <ButtonRow>
           <Button
             isSmall

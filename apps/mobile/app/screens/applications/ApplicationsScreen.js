@@ -17,6 +17,7 @@ import PushPermissionBanner from '../../components/notifications/PushPermissionB
 import { getText } from '../../content';
 import { useApplicationList } from '../../hooks/applications/useApplicationList';
 import { useDraftLauncher } from '../../hooks/applications/useDraftLauncher';
+import { useSentDraftCleanup } from '../../hooks/applications/useSentDraftCleanup';
 import { useNotificationList } from '../../hooks/notifications/useNotificationList';
 import { usePushPermission } from '../../hooks/notifications/usePushPermission';
 import { useCoverPhotoLookup } from '../../hooks/vehicles/useCoverPhotoLookup';
@@ -37,6 +38,8 @@ const ApplicationsScreen = ({ navigation }) => {
   const findCoverPhotoId = useCoverPhotoLookup();
   const openWizard = () => navigation.navigate(ROUTES.wizard);
   const launcher = useDraftLauncher(openWizard);
+
+  useSentDraftCleanup(list.items);
 
   const hasApplications = counts?.all > 0;
   const isDraftStarted = Boolean(draftVehicle) || draftDocuments.length > 0;
@@ -109,7 +112,7 @@ const ApplicationsScreen = ({ navigation }) => {
               title={getText('applications.emptyTitle')}
               message={getText('applications.emptyMessage')}
               actionLabel={getText('vehicles.apply')}
-              onAction={launcher.startApplication}
+              onAction={isDraftStarted ? undefined : launcher.startApplication}
             />
           )
         }

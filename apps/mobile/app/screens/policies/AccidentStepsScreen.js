@@ -15,6 +15,7 @@ import StackHeader from '../../components/layout/StackHeader';
 import { getText } from '../../content';
 import { RADII, TONES } from '../../design-system/tokens';
 import { useDeviceActions } from '../../hooks/useDeviceActions';
+import { ROUTES } from '../../navigation/routes';
 import { withPolicy } from './withPolicy';
 
 const STEPS = [
@@ -44,7 +45,12 @@ const AccidentStepsScreen = ({ policy, navigation }) => {
   ];
   return (
     <Screen
-      header={<StackHeader title={getText('accident.title')} onBack={navigation.goBack} />}
+      header={
+        <StackHeader
+          title={getText('accident.title')}
+          onBack={() => navigation.popTo(ROUTES.policyDetail, { policyId: policy.id })}
+        />
+      }
       footer={
         <Footer>
           <FactRow

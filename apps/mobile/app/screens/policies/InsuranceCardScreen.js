@@ -17,6 +17,7 @@ import PolicyHeading from '../../components/policies/PolicyHeading';
 import { getText } from '../../content';
 import { COLORS, RADII, SPACING } from '../../design-system/tokens';
 import { useToday } from '../../hooks/useStoreValues';
+import { ROUTES } from '../../navigation/routes';
 import { formatVehicleTitle } from '../../utils/labels';
 import { withPolicy } from './withPolicy';
 
@@ -31,7 +32,14 @@ const InsuranceCardScreen = ({ policy, navigation }) => {
   const state = getPolicyState(policy, today);
   const { tone, icon } = STATE_APPEARANCES[state];
   return (
-    <Screen header={<StackHeader title={getText('policies.card')} onBack={navigation.goBack} />}>
+    <Screen
+      header={
+        <StackHeader
+          title={getText('policies.card')}
+          onBack={() => navigation.popTo(ROUTES.policyDetail, { policyId: policy.id })}
+        />
+      }
+    >
       <ScrollBody gap="xs">
         <Card style={styles.card}>
           <Row style={[styles.band, { backgroundColor: COLORS[tone] }]}>

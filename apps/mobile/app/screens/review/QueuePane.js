@@ -10,7 +10,7 @@ import ItemList from '../../components/layout/ItemList';
 import QueueCard from '../../components/review/QueueCard';
 import { getText } from '../../content';
 import { usePendingCases, useReviewQueue } from '../../hooks/review/useReviewQueue';
-import { useCurrentTime } from '../../hooks/useStoreValues';
+import { useCurrentTime, useUser } from '../../hooks/useStoreValues';
 import { appendCount } from '../../utils/labels';
 
 const MAX_EXACT_COUNT = 999;
@@ -23,6 +23,7 @@ const STATUS_OPTIONS = APPLICATION_STATUSES.map((value) => ({
 const QueuePane = ({ selectedId, onSelect }) => {
   const { list, status, setStatus, searchText, setSearchText, isSearching } = useReviewQueue();
   const { pendingCount } = usePendingCases();
+  const user = useUser();
   const now = useCurrentTime();
   const isPendingQueue = !isSearching && status === 'under_review';
   return (
@@ -35,7 +36,7 @@ const QueuePane = ({ selectedId, onSelect }) => {
             <AppText role="heading" aria-level={2} variant="strong">
               {pendingCount > MAX_EXACT_COUNT
                 ? getText('review.queueOverflow')
-                : appendCount(getText('review.queueTitle'), pendingCount)}
+                : appendCount(getText('review.queueTitle'), pendingCount || undefined)}
             </AppText>
             {isPendingQueue && (
               <AppText variant="caption" color="muted">
@@ -63,6 +64,7 @@ const QueuePane = ({ selectedId, onSelect }) => {
         <QueueCard
           item={item}
           now={now}
+          isOwn={item.ownerId === user.id}
           isSelected={item.id === selectedId}
           onPress={() => onSelect(item.id)}
         />

@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import SignOutDialog from '../../components/account/SignOutDialog';
 import Logo from '../../components/artwork/Logo';
@@ -21,12 +21,19 @@ import QueuePane from './QueuePane';
 const WideDesk = ({ selectedId, onSelect, onOpenTab }) => {
   const user = useUser();
   const { signOutConfirmation } = useAccountActions();
+  const [finishedCaseCount, setFinishedCaseCount] = useState(0);
   const { firstCaseId } = usePendingCases();
 
   // The selection is stored, so that changes in the queue never swap the case being read.
   useEffect(() => {
     if (!selectedId && firstCaseId) onSelect(firstCaseId);
   }, [selectedId, firstCaseId, onSelect]);
+
+  const openNextCase = (applicationId) => {
+    // As the queue pane's key, this clears its search and filter.
+    setFinishedCaseCount(finishedCaseCount + 1);
+    onSelect(applicationId);
+  };
 
   const header = (
     <Row isSpread style={styles.topBar}>
@@ -63,10 +70,10 @@ const WideDesk = ({ selectedId, onSelect, onOpenTab }) => {
     <Screen isFullWidth header={header}>
       <View style={styles.panes}>
         <View style={styles.queuePane}>
-          <QueuePane selectedId={selectedId} onSelect={onSelect} />
+          <QueuePane key={finishedCaseCount} selectedId={selectedId} onSelect={onSelect} />
         </View>
         {selectedId ? (
-          <CaseWorkspace isWide applicationId={selectedId} onFinished={onSelect} />
+          <CaseWorkspace isWide applicationId={selectedId} onFinished={openNextCase} />
         ) : (
           <EmptyState
             icon="inbox"

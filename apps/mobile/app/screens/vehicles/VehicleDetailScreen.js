@@ -26,6 +26,7 @@ import { useDraftLauncher } from '../../hooks/applications/useDraftLauncher';
 import { useDeviceActions } from '../../hooks/useDeviceActions';
 import { useToday } from '../../hooks/useStoreValues';
 import { useUploads } from '../../hooks/useUploads';
+import { useRegistrationUpload } from '../../hooks/vehicles/useRegistrationUpload';
 import { useVehicle } from '../../hooks/vehicles/useVehicle';
 import { useVehicleDeletion } from '../../hooks/vehicles/useVehicleDeletion';
 import { getDocumentDestination, getRecordDestination } from '../../navigation/destinations';
@@ -43,7 +44,7 @@ const VehicleDetail = ({ vehicle, navigation }) => {
   const launcher = useDraftLauncher(() => navigation.navigate(ROUTES.wizard));
   const deletion = useVehicleDeletion(vehicle, navigation.goBack);
   const photoUploader = useUploads({ scope: 'vehicle', kind: 'vehicle_photo', vehicleId });
-  const registrationUploader = useUploads({ scope: 'vehicle', kind: 'registration', vehicleId });
+  const registrationUploader = useRegistrationUpload(vehicle);
 
   const cover = describeCover(vehicle, today);
   const coverRecord = {

@@ -32,7 +32,7 @@ const VehicleForm = ({ title, navigation, ...formOptions }) => {
           registration={registration}
           onOpenDocument={(media) => navigation.navigate(...getDocumentDestination(media))}
         />
-        <VehicleFields control={form.control} {...fieldProps} />
+        <VehicleFields form={form} {...fieldProps} />
       </ScrollBody>
       <UnsavedChangesDialog {...leaveDialog} />
     </Screen>

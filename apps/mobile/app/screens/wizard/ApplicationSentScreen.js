@@ -2,6 +2,7 @@ import Button from '../../components/base/Button/Button';
 import FactRow from '../../components/cards/FactRow';
 import ListCard from '../../components/cards/ListCard';
 import EmptyState from '../../components/feedback/EmptyState';
+import FadeIn from '../../components/layout/FadeIn';
 import Footer from '../../components/layout/Footer';
 import PendingScreen from '../../components/layout/PendingScreen';
 import Screen from '../../components/layout/Screen';
@@ -24,47 +25,49 @@ const ApplicationSentScreen = ({ navigation, route }) => {
     );
 
   return (
-    <Screen
-      footer={
-        <Footer>
-          <Button
-            label={getText('wizard.track')}
-            onPress={() => navigation.replace(ROUTES.applicationDetail, route.params)}
+    <FadeIn>
+      <Screen
+        footer={
+          <Footer>
+            <Button
+              label={getText('wizard.track')}
+              onPress={() => navigation.replace(ROUTES.applicationDetail, route.params)}
+            />
+            <Button
+              isSmall
+              variant="text"
+              label={getText('wizard.backToApplications')}
+              onPress={navigation.goBack}
+            />
+          </Footer>
+        }
+      >
+        <ScrollBody>
+          <EmptyState
+            icon="checkCircle"
+            tone="success"
+            title={getText('wizard.sentTitle')}
+            message={getText('wizard.sentMessage')}
           />
-          <Button
-            isSmall
-            variant="text"
-            label={getText('wizard.backToApplications')}
-            onPress={navigation.goBack}
-          />
-        </Footer>
-      }
-    >
-      <ScrollBody>
-        <EmptyState
-          icon="checkCircle"
-          tone="success"
-          title={getText('wizard.sentTitle')}
-          message={getText('wizard.sentMessage')}
-        />
-        <ListCard>
-          <FactRow
-            label={getText('applications.reference')}
-            value={application.reference}
-            onCopy={() => copyText(application.reference)}
-          />
-          <FactRow
-            label={getText('vehicles.detailTitle')}
-            value={formatVehicleTitle(application.vehicle)}
-          />
-          <FactRow
-            label={getText('fields.type')}
-            value={getText(`insuranceTypes.${application.type}`)}
-          />
-        </ListCard>
-        <PushPermissionBanner {...pushPermission} />
-      </ScrollBody>
-    </Screen>
+          <ListCard>
+            <FactRow
+              label={getText('applications.reference')}
+              value={application.reference}
+              onCopy={() => copyText(application.reference)}
+            />
+            <FactRow
+              label={getText('vehicles.detailTitle')}
+              value={formatVehicleTitle(application.vehicle)}
+            />
+            <FactRow
+              label={getText('fields.type')}
+              value={getText(`insuranceTypes.${application.type}`)}
+            />
+          </ListCard>
+          <PushPermissionBanner {...pushPermission} />
+        </ScrollBody>
+      </Screen>
+    </FadeIn>
   );
 };
 

@@ -53,7 +53,11 @@ const DocumentsStep = ({ wizard, navigation }) => {
         note={getText('wizard.draftSaved')}
         warning={missingKinds.length > 0 && findDocumentsBlocker(wizard).text}
       >
-        <Button label={getText('common.next')} onPress={() => navigation.navigate('review')} />
+        <Button
+          variant={reusableDocuments.length > 0 ? 'secondary' : 'primary'}
+          label={getText('common.next')}
+          onPress={() => navigation.navigate('review')}
+        />
       </Footer>
     </>
   );

@@ -1,5 +1,6 @@
 import { DOCUMENT_KINDS } from '@mizalla/rules/constants';
 import { formatMoney, formatVehicleName } from '@mizalla/rules/formatting';
+import { parseVehicleValue } from '@mizalla/rules/money-fields';
 import WarningList from '../../components/applications/WarningList';
 import Button from '../../components/base/Button/Button';
 import Card from '../../components/base/Card/Card';
@@ -14,6 +15,7 @@ import StepHeading from '../../components/wizard/StepHeading';
 import { getErrorText, getText } from '../../content';
 import { useSubmission } from '../../hooks/wizard/useSubmission';
 import { ROUTES } from '../../navigation/routes';
+import { getVehicleValueText, needsVehicleValue } from '../../utils/draftBlockers';
 import { findDraftWarnings } from '../../utils/draftDocuments';
 import { formatTerm } from '../../utils/timestamps';
 
@@ -31,6 +33,7 @@ const SendStep = ({ wizard, navigation }) => {
     ({ id }) => navigation.getParent().reset(buildSentState(id)),
   );
   const existingApplicationId = error?.details?.applicationId ?? error?.details?.id;
+  const { value: valueSar } = parseVehicleValue(getVehicleValueText(wizard));
   const editVehicle = () => navigation.navigate(ROUTES.vehicleForm, { vehicleId: vehicle.id });
   const editTerms = () => navigation.navigate('type');
 
@@ -74,11 +77,11 @@ const SendStep = ({ wizard, navigation }) => {
               onEdit={editTerms}
             />
           )}
-          {draft.type === 'comprehensive' && vehicle.valueSar && (
+          {draft.type === 'comprehensive' && valueSar && (
             <FactRow
               label={getText('fields.valueSar')}
-              value={formatMoney(vehicle.valueSar)}
-              onEdit={editVehicle}
+              value={formatMoney(valueSar)}
+              onEdit={needsVehicleValue(wizard) ? editTerms : editVehicle}
             />
           )}
           <FactRow

@@ -17,7 +17,11 @@ import InsuranceTypeCard from '../../components/wizard/InsuranceTypeCard';
 import StepHeading from '../../components/wizard/StepHeading';
 import { getErrorText, getText } from '../../content';
 import { ROUTES } from '../../navigation/routes';
-import { findTermsBlocker, needsVehicleValue } from '../../utils/draftBlockers';
+import {
+  findTermsBlocker,
+  getVehicleValueText,
+  needsVehicleValue,
+} from '../../utils/draftBlockers';
 import { formatVehicleTitle } from '../../utils/labels';
 
 const StartDateField = ({
@@ -59,7 +63,8 @@ const TypeStep = ({ wizard, navigation }) => {
   const { draft, vehicle, changeDraft } = wizard;
   const [hasTriedNext, setHasTriedNext] = useState(false);
   const blocker = findTermsBlocker(wizard);
-  const valueErrorCode = hasTriedNext ? parseVehicleValue(draft.valueSar).error : undefined;
+  const valueText = getVehicleValueText(wizard);
+  const valueErrorCode = hasTriedNext ? parseVehicleValue(valueText).error : undefined;
 
   return (
     <>
@@ -85,7 +90,7 @@ const TypeStep = ({ wizard, navigation }) => {
             {type === draft.type && needsVehicleValue(wizard) && (
               <TextField
                 {...getFieldPreset('valueSar')}
-                value={draft.valueSar}
+                value={valueText}
                 hint={getText('wizard.valueHint')}
                 error={valueErrorCode && getErrorText({ code: valueErrorCode })}
                 onChange={(valueSar) => changeDraft({ valueSar })}

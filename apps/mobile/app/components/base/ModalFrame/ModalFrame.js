@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { COLORS, MOTION, SPACING } from '../../../design-system/tokens';
@@ -7,6 +7,8 @@ import { ReducedMotionContext } from '../../contexts';
 /** The only importer of react-native-modal. Android's back button and Escape call `onClose`. */
 const ModalFrame = ({ isVisible, label, isBottomAligned = false, onClose, style, children }) => {
   const isMotionReduced = useContext(ReducedMotionContext);
+  // The second tap of a double tap would otherwise land on the backdrop and close the modal.
+  const [isShown, setIsShown] = useState(false);
   const isSliding = isBottomAligned && !isMotionReduced;
   return (
     <Modal
@@ -20,8 +22,16 @@ const ModalFrame = ({ isVisible, label, isBottomAligned = false, onClose, style,
       backdropOpacity={0.45}
       // The default backdrop reads element.ref, which React 19 reports as an error.
       customBackdrop={
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          disabled={!isShown}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
       }
+      onModalShow={() => setIsShown(true)}
+      onModalHide={() => setIsShown(false)}
       onBackButtonPress={onClose}
       style={styles.modal}
     >

@@ -6,6 +6,12 @@ const Touchable = ({ role = 'button', onPress, style, ...pressableProps }) => (
   <Pressable
     role={role}
     onPress={() => onPress()}
+    // With a keyboard, Space activates only buttons by default.
+    onKeyDown={(event) => {
+      if (event.key !== ' ' || role === 'button' || pressableProps.disabled) return;
+      event.preventDefault();
+      onPress();
+    }}
     style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     {...pressableProps}
   />
