@@ -221,7 +221,7 @@ test('the same vehicle reuses its submitted registration with the confirmed fiel
   });
 });
 
-test("a newer registration on the vehicle is offered with no confirmed fields", async () => {
+test('a newer registration on the vehicle is offered with no confirmed fields', async () => {
   const { vehicle } = await submitApplication(owner);
   const newerFile = await uploadFile(owner, { kind: 'registration', vehicleId: vehicle.id });
   const { registration } = await getReusableDocuments(owner, vehicle.id);
