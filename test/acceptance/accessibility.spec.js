@@ -37,7 +37,7 @@ for (const runTour of SCREEN_TOURS) {
     test.slow();
     consoleErrors.allowPattern(FAILED_REQUEST_LOG);
     await page.setViewportSize({ width: 320, height: 640 });
-    await runTour({ app, page, server, applicant, reviewer }, async (stateName) => {
+    await runTour({ app, page, server, applicant, reviewer, consoleErrors }, async (stateName) => {
       await waitUntilSettled(page, stateName);
       expect.soft(await listAxeViolations(page), stateName).toEqual([]);
       expect.soft(await page.evaluate(listControlProblems), stateName).toEqual([]);

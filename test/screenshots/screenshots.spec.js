@@ -43,7 +43,7 @@ async function writeScreenshots(page, stateName) {
 for (const runTour of SCREEN_TOURS) {
   test(runTour.name, async ({ app, page, server, applicant, reviewer, consoleErrors }) => {
     consoleErrors.allowPattern(FAILED_REQUEST_LOG);
-    await runTour({ app, page, server, applicant, reviewer }, (stateName) =>
+    await runTour({ app, page, server, applicant, reviewer, consoleErrors }, (stateName) =>
       writeScreenshots(page, stateName),
     );
   });

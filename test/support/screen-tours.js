@@ -177,6 +177,18 @@ async function tourNetworkStates({ app, page }, visitState) {
   await visitState('wizard-send-offline');
 }
 
+async function tourUnexpectedError({ app, page, applicant, consoleErrors }, visitState) {
+  consoleErrors.allowPattern(/TypeError/);
+  const malformedPolicy = { id: 'malformed', startDate: '2020-01-01', endDate: '2020-12-31' };
+  await page.route('**/policies?*', (route) =>
+    route.fulfill({ json: { items: [malformedPolicy] } }),
+  );
+  await app.signIn(applicant.email);
+  await app.openTab('وثائقي');
+  await expect(app.getButton('العودة إلى البداية')).toBeVisible();
+  await visitState('unexpected-error');
+}
+
 async function tourLongestTexts({ app, server, reviewer }, visitState) {
   const applicant = await ApiUser.register(server, {
     fullName:
@@ -246,6 +258,7 @@ export const SCREEN_TOURS = [
   tourDemoAccount,
   tourAccount,
   tourNetworkStates,
+  tourUnexpectedError,
   tourLongestTexts,
   tourReviewOnPhone,
   tourReviewDesk,

@@ -31,6 +31,7 @@ export default {
     premiumCaption: 'عن سنة، مع ضريبة القيمة المضافة',
     deductibleCaption: 'تدفعه أنت من كل مطالبة',
     noDeductible: 'لا يوجد',
+    noDeductibleCaption: 'في هذه الوثيقة',
     deductibleTitle: 'كيف يُحسب مبلغ التحمل؟',
     deductibleExample: 'مثال: إذا بلغت كلفة حادث تغطيه وثيقتك %{cost}، وكانت ضمن حد التغطية:',
     youPay: 'تدفع أنت',

@@ -36,7 +36,7 @@ export default {
     reuseTitle: 'لا حاجة إلى التصوير من جديد',
     reuseCaption: 'هذه مستنداتك المحفوظة مع بياناتها',
     reuse: 'استخدم المستندات المحفوظة',
-    missingDocuments: 'تنقصك %{names} لإرسال الطلب',
+    missingDocuments: 'تنقصك %{names}',
     checkNextStep: 'بعض البيانات يحتاج إلى مراجعتك في الخطوة التالية.',
     waitForUpload: 'انتظر حتى يكتمل رفع الملف.',
     waitForReading: 'ما زلنا نقرأ مستنداتك. لن يطول ذلك.',

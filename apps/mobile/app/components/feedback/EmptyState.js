@@ -27,7 +27,7 @@ const EmptyState = ({ icon, tone = 'info', title, message, actionLabel, onAction
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: SPACING.lg },
-  message: { maxWidth: 288 },
+  message: { maxWidth: 250 },
   action: { minWidth: 200, marginTop: SPACING.xs },
 });
 

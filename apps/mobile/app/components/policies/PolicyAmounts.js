@@ -26,7 +26,9 @@ const PolicyAmounts = ({ policy: { premiumSar, deductibleSar } }) => (
     <AmountTile
       label={getText('fields.deductibleSar')}
       value={deductibleSar > 0 ? formatMoney(deductibleSar) : getText('policies.noDeductible')}
-      caption={getText('policies.deductibleCaption')}
+      caption={getText(
+        deductibleSar > 0 ? 'policies.deductibleCaption' : 'policies.noDeductibleCaption',
+      )}
     />
   </Row>
 );
