@@ -11,6 +11,7 @@ export default defineConfig({
   use: {
     ...PHONE_CONTEXT_OPTIONS,
     launchOptions: CHROMIUM_LAUNCH_OPTIONS,
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -26,7 +26,7 @@ function forceRightToLeft() {
  * @param {string} adapters.apiUrl
  * @param {object} adapters.pushService See PushService in app/services/pushService.js.
  * @param {{now: () => number}} adapters.clock
- * @param {() => void} [adapters.cacheAppShell] Called once a user is signed in.
+ * @param {() => Promise} [adapters.cacheAppShell] Called once a user is signed in.
  * @returns The root component.
  */
 export function createApp(adapters) {

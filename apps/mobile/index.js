@@ -7,8 +7,7 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? globalThis.location?.origin;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when building for iOS or Android.');
 
 // Only a browser has to store the app's own files in order to start offline.
-const cacheAppShell = () =>
-  navigator.serviceWorker?.register('/app/service-worker.js').catch(() => {});
+const cacheAppShell = async () => navigator.serviceWorker?.register('/app/service-worker.js');
 
 registerRootComponent(
   createApp({ apiUrl, pushService: createPushService(), clock: Date, cacheAppShell }),

@@ -78,6 +78,12 @@ test('a failed upload is retried three times, and then offers Retry', async ({
   await expect(app.getButton('عرض رخصة القيادة')).toBeVisible();
 });
 
+test('a PDF opens at full size', async ({ app }) => {
+  await app.uploadDocument('license', 'license-05');
+  await app.pressButton('عرض رخصة القيادة');
+  await expect(app.getByRole('img', 'رخصة القيادة')).not.toHaveJSProperty('naturalWidth', 0);
+});
+
 test('a stalled upload can be cancelled', async ({ app, page }) => {
   await page.route('**/media', () => {});
   await app.uploadDocument('license');

@@ -2,6 +2,8 @@ import { expect, FAILED_REQUEST_LOG, test } from '../support/fixtures.js';
 
 const API_REQUESTS = /:\d+\/(?!app\/)/;
 
+test.use({ serviceWorkers: 'allow' });
+
 let application;
 
 test.beforeEach(async ({ app, applicant, consoleErrors }) => {

@@ -15,6 +15,8 @@ test('policies are listed as active, upcoming, expired', async ({ app }) => {
 });
 
 test.describe('a comprehensive policy in its last weeks', () => {
+  test.use({ serviceWorkers: 'allow' });
+
   let policy;
 
   test.beforeEach(async ({ app, server, applicant, reviewer }) => {

@@ -114,8 +114,7 @@ export class AppPage {
   }
 
   async signIn(email) {
-    await this.openPath();
-    await this.pressButton('تسجيل الدخول');
+    await this.openPath('sign-in');
     await this.submitCredentials(email);
   }
 

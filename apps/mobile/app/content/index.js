@@ -2,7 +2,7 @@ import { INSURANCE_TYPE_NAMES } from '@mizalla/rules/coverage-catalogue';
 import { formatNumber } from '@mizalla/rules/formatting';
 import { ERROR_MESSAGES, WARNING_MESSAGES } from '@mizalla/rules/messages';
 import { I18n, useMakePlural as createPluralizer } from 'i18n-js';
-import { ar as selectArabicPluralForm } from 'make-plural/plurals';
+import { ar as selectArabicPluralForm } from 'make-plural';
 import account from './account';
 import applications from './applications';
 import common, { DEVICE_ERROR_MESSAGES } from './common';

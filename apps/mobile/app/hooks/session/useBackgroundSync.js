@@ -1,5 +1,6 @@
 import { useCallback, useEffect } from 'react';
 import { useDispatch } from 'react-redux';
+import { logHandledError } from '../../services/diagnostics';
 import { ALL_TAGS, api } from '../../store/api';
 import { setCurrentTime } from '../../store/clockSlice';
 import { resumeInterruptedWork } from '../../store/uploadThunks';
@@ -39,7 +40,7 @@ export function useBackgroundSync() {
   }, [updateClock]);
 
   useEffect(() => {
-    cacheAppShell?.();
+    cacheAppShell?.().catch((error) => logHandledError('Caching the app shell', error));
   }, [cacheAppShell]);
 
   useForegroundEffect(updateClock);
