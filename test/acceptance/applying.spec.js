@@ -151,6 +151,19 @@ test("the browser's back button goes to the previous step", async ({ app, page }
   await expect(app.getByRole('radio', 'تأمين ضد الغير')).toBeChecked();
 });
 
+test('a double tap on Next advances one step', async ({ app, page }) => {
+  await app.pressButton('رجوع');
+  await app.getButton('التالي').dblclick();
+  await app.getButton('التالي').click({ trial: true });
+  await expect(page).toHaveURL(/apply\/documents/);
+});
+
+test('Space toggles a checkbox', async ({ app }) => {
+  const checkbox = app.getByRole('checkbox', 'أوافق على قراءة');
+  await checkbox.press('Space');
+  await expect(checkbox).toBeChecked();
+});
+
 test('the start date is chosen in the calendar', async ({ app }) => {
   const nextMonthStart = `${addDays(`${getRiyadhDate(Date.now()).slice(0, 7)}-01`, 31).slice(0, 7)}-01`;
   await app.pressButton('رجوع');
@@ -232,25 +245,30 @@ test.describe('with a complete draft', () => {
     await expect(app.getButton('أرسل الطلب')).toBeDisabled();
   });
 
-  test('a lost reply ends in one application and the success page', async ({
-    app,
-    page,
-    applicant,
-    consoleErrors,
-  }) => {
-    consoleErrors.allowPattern(FAILED_REQUEST_LOG);
-    const dropReply = async (route) => {
-      await route.fetch();
-      await route.abort();
-    };
-    await page.route(/:\d+\/applications$/, dropReply, { times: 1 });
-    await app.grantSharingConsent();
-    await app.pressButton('أرسل الطلب');
-    await expect(app.getText('تعذّر الاتصال بالخادم')).toBeVisible();
-    await app.pressButton('أرسل الطلب');
+  test.describe('whose reply is lost', () => {
+    test.beforeEach(async ({ app, page, consoleErrors }) => {
+      consoleErrors.allowPattern(FAILED_REQUEST_LOG);
+      const dropReply = async (route) => {
+        await route.fetch();
+        await route.abort();
+      };
+      await page.route(/:\d+\/applications$/, dropReply, { times: 1 });
+      await app.grantSharingConsent();
+      await app.pressButton('أرسل الطلب');
+      await expect(app.getText('تعذّر الاتصال بالخادم')).toBeVisible();
+    });
 
-    await expect(app.getByRole('heading', 'تم إرسال طلبك')).toBeVisible();
-    expect((await applicant.sendRequest('GET', '/applications')).items).toHaveLength(1);
+    test('sending again ends in one application', async ({ app, applicant }) => {
+      await app.pressButton('أرسل الطلب');
+      await expect(app.getByRole('heading', 'تم إرسال طلبك')).toBeVisible();
+      expect((await applicant.sendRequest('GET', '/applications')).items).toHaveLength(1);
+    });
+
+    test('the list shows the application and no draft', async ({ app }) => {
+      await app.openPath('applications');
+      await expect(app.getButton(/APP-/)).toBeVisible();
+      await expect(app.getText('أكمل طلبك')).toBeHidden();
+    });
   });
 
   test('a chosen start date that has passed blocks Submit', async ({ app, page }) => {

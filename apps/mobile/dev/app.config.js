@@ -9,7 +9,7 @@ module.exports = {
   orientation: expo.orientation,
   userInterfaceStyle: expo.userInterfaceStyle,
   platforms: expo.platforms,
-  web: { lang: expo.web.lang, favicon: '../assets/favicon.png' },
+  web: { lang: expo.web.lang },
   // Expo Go reads the layout direction from here.
   extra: { supportsRTL: true, forcesRTL: true },
 };
